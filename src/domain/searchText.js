@@ -1,0 +1,47 @@
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+
+// Characters that Unicode decomposition leaves unchanged.
+const CHARACTER_REPLACEMENTS = {
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '–': '-',
+  '—': '-',
+  đ: 'd',
+  ł: 'l',
+  ø: 'o',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+};
+const REPLACED_CHARACTER_PATTERN = new RegExp(
+  `[${Object.keys(CHARACTER_REPLACEMENTS).join('')}]`,
+  'g',
+);
+
+/** Removes differences of case, accents, quotation marks and spacing. */
+export function foldText(text) {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_MARK_PATTERN, '')
+    .replace(
+      REPLACED_CHARACTER_PATTERN,
+      character => CHARACTER_REPLACEMENTS[character],
+    )
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/**
+ * Builds Asset.searchText. The name is first and the separator sorts before
+ * every printable character, so ordering by the column orders by name.
+ */
+export function buildSearchText({ name, tag, location }) {
+  return [name, tag, location].filter(Boolean).map(foldText).join('\n');
+}
+
+export function splitSearchTerms(query) {
+  return [...new Set(foldText(query).split(' ').filter(Boolean))];
+}
