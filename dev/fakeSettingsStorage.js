@@ -1,0 +1,11 @@
+export function createFakeSettingsStorage() {
+  let settingsJson = 'null';
+
+  return {
+    readSettings: async () => JSON.parse(settingsJson),
+
+    async writeSettings(settings) {
+      settingsJson = JSON.stringify(settings);
+    },
+  };
+}
