@@ -1,0 +1,47 @@
+function compareNewestFirst(first, second) {
+  return (
+    second.taxYear - first.taxYear ||
+    Date.parse(second.createdAt) - Date.parse(first.createdAt)
+  );
+}
+
+function compareDeadlines(first, second) {
+  return Date.parse(first.appealDeadline) - Date.parse(second.appealDeadline);
+}
+
+export function listOpenNoticesByDeadline(notices) {
+  return notices
+    .filter(notice => notice.status === 'open')
+    .sort(compareDeadlines);
+}
+
+/** Returns the notice that the Dashboard shows, or undefined when there is none. */
+export function findActiveNotice(notices, today) {
+  const newestFirst = [...notices].sort(compareNewestFirst);
+  return (
+    listOpenNoticesByDeadline(newestFirst).find(
+      notice => notice.appealDeadline >= today,
+    ) ??
+    newestFirst.find(notice => notice.status !== 'closed') ??
+    newestFirst[0]
+  );
+}
+
+/** A new asset is linked by default only when the choice is unambiguous. */
+export function getDefaultNoticeId(notices) {
+  const candidates = notices.filter(notice => notice.status !== 'closed');
+  return candidates.length === 1 ? candidates[0].id : null;
+}
+
+/** Returns the evidence due date and hearing date of a filed notice as [{ label, date }], earliest first. */
+export function listHearingEvents(notice) {
+  if (notice.status !== 'filed') {
+    return [];
+  }
+  return [
+    { label: 'Evidence due', date: notice.evidenceDueDate },
+    { label: 'Hearing', date: notice.hearingDate },
+  ]
+    .filter(event => event.date)
+    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
+}
