@@ -1,0 +1,45 @@
+import { splitSearchTerms } from '../domain/searchText';
+import { buildWhereClause } from './statements';
+
+// More words than a name, a tag and a location can hold together, and fewer
+// than SQLite's expression depth limit of 1,000.
+const MAX_TERM_COUNT = 200;
+
+function buildSearchConditions(query) {
+  const terms = splitSearchTerms(query);
+  return terms.length > MAX_TERM_COUNT
+    ? [['FALSE']]
+    : terms.map(term => ['instr(searchText, ?) > 0', term]);
+}
+
+/**
+ * Every filter is optional. A null noticeId selects the assets on no notice;
+ * linkableNoticeId selects those together with the assets of that notice.
+ */
+export function buildAssetFilterClause({
+  query = '',
+  noticeId,
+  linkableNoticeId,
+  category,
+  status,
+  excludedStatus,
+  location,
+  isFlagged,
+  isVerified,
+}) {
+  return buildWhereClause([
+    ...buildSearchConditions(query),
+    noticeId !== undefined && ['noticeId IS ?', noticeId],
+    linkableNoticeId && [
+      '(noticeId = ? OR noticeId IS NULL)',
+      linkableNoticeId,
+    ],
+    category && ['category = ?', category],
+    status && ['status = ?', status],
+    excludedStatus && ['status <> ?', excludedStatus],
+    location && ['location = ? COLLATE NOCASE', location],
+    isFlagged && ['id IN (SELECT assetId FROM DisputeFlag)'],
+    isVerified === true && ['verifiedAt IS NOT NULL'],
+    isVerified === false && ['verifiedAt IS NULL'],
+  ]);
+}

@@ -1,0 +1,21 @@
+import { IN_ID_LIST } from './statements';
+
+export function queueFileDeletions(database, filePaths) {
+  database.execute(
+    'INSERT OR IGNORE INTO PendingFileDeletion SELECT value FROM json_each(?)',
+    [JSON.stringify(filePaths)],
+  );
+}
+
+export function clearPendingFileDeletions(database, filePaths) {
+  database.execute(
+    `DELETE FROM PendingFileDeletion WHERE filePath ${IN_ID_LIST}`,
+    [JSON.stringify(filePaths)],
+  );
+}
+
+export function listPendingFileDeletions(database) {
+  return database
+    .execute('SELECT filePath FROM PendingFileDeletion')
+    .map(row => row.filePath);
+}
