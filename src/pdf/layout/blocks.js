@@ -1,0 +1,61 @@
+import { escapeHtml } from './escapeHtml';
+import { estimateLineCount } from './lineEstimate';
+import { TEXT_STYLES } from './textStyles';
+
+// A block is { html, height }, where height is an upper bound in px. A block
+// that may span pages also has split(availableHeight), which returns
+// [head, tail], or null when too little of it fits.
+
+export const EMPTY_BLOCK = { html: '', height: 0 };
+
+/** Escapes text. Returns EMPTY_BLOCK when text is empty, null or undefined. */
+export function buildTextBlock(text, styleName) {
+  if (!text) {
+    return EMPTY_BLOCK;
+  }
+  const { lineHeight, charactersPerLine } = TEXT_STYLES[styleName];
+  return {
+    html: `<p class="${styleName}">${escapeHtml(text)}</p>`,
+    height: estimateLineCount(text, charactersPerLine) * lineHeight,
+  };
+}
+
+/** Stacks blocks into one block, which stays on one page. */
+export function joinBlocks(blocks) {
+  return {
+    html: blocks.map(block => block.html).join(''),
+    height: blocks.reduce((height, block) => height + block.height, 0),
+  };
+}
+
+/** Fills pages of pageHeight px in order. Returns the HTML of each page. */
+export function paginateBlocks(blocks, pageHeight) {
+  const pages = [''];
+  let availableHeight = pageHeight;
+
+  function appendBlock(block) {
+    pages[pages.length - 1] += block.html;
+    availableHeight -= block.height;
+  }
+
+  function startPage() {
+    pages.push('');
+    availableHeight = pageHeight;
+  }
+
+  for (let block of blocks) {
+    while (block.height > availableHeight) {
+      const [head, tail] = block.split?.(availableHeight) ?? [];
+      if (head) {
+        appendBlock(head);
+        block = tail;
+      } else if (availableHeight === pageHeight) {
+        // A block taller than an empty page overflows instead of being dropped.
+        break;
+      }
+      startPage();
+    }
+    appendBlock(block);
+  }
+  return pages;
+}
