@@ -1,0 +1,99 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { toCalendarDate } from '../../domain/deadline';
+import DatePickerButton from './DatePickerButton';
+import { getPickerDate } from './getPickerDate';
+
+/** In a narrower window, a card has no room for the 320-point calendar. */
+const MIN_CALENDAR_WINDOW_WIDTH = 375;
+
+const TextButton = ({ label, textStyle, onPress }) => (
+  <Pressable
+    accessibilityRole="button"
+    onPress={onPress}
+    style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+  >
+    <Text style={textStyle}>{label}</Text>
+  </Pressable>
+);
+
+const IosDatePicker = ({
+  label,
+  value,
+  valueText,
+  defaultValue,
+  onChange,
+  isSuspended,
+  accentColor,
+  children,
+}) => {
+  const { width } = useWindowDimensions();
+  const [draftDate, setDraftDate] = useState(null);
+  const isOpen = draftDate !== null && !isSuspended;
+
+  const handleOpen = () => setDraftDate(getPickerDate(value ?? defaultValue));
+  const handleClose = () => setDraftDate(null);
+
+  // iOS emits no event for the preselected day, so Done commits the draft.
+  const handleDone = () => {
+    handleClose();
+    onChange(toCalendarDate(draftDate));
+  };
+
+  return (
+    <View>
+      <DatePickerButton
+        label={label}
+        valueText={valueText}
+        isExpanded={isOpen}
+        onPress={isOpen ? handleClose : handleOpen}
+      >
+        {children}
+      </DatePickerButton>
+      {isOpen && (
+        <View style={styles.panel}>
+          <DateTimePicker
+            mode="date"
+            display={width >= MIN_CALENDAR_WINDOW_WIDTH ? 'inline' : 'spinner'}
+            value={draftDate}
+            accentColor={accentColor}
+            onValueChange={(event, date) => setDraftDate(date)}
+            style={styles.picker}
+          />
+          <View style={styles.buttonRow}>
+            <TextButton
+              label="Cancel"
+              textStyle={[styles.cancelText, { color: accentColor }]}
+              onPress={handleClose}
+            />
+            <TextButton
+              label="Done"
+              textStyle={[styles.doneText, { color: accentColor }]}
+              onPress={handleDone}
+            />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Extends into the card's padding: the spinner needs 280 points.
+  panel: { marginHorizontal: -12, marginTop: 4 },
+  picker: { alignSelf: 'center', maxWidth: '100%' },
+  buttonRow: { flexDirection: 'row', justifyContent: 'space-between' },
+  button: { justifyContent: 'center', minHeight: 44, paddingHorizontal: 16 },
+  pressed: { opacity: 0.6 },
+  cancelText: { fontFamily: 'Inter-Regular', fontSize: 16 },
+  doneText: { fontFamily: 'Inter-SemiBold', fontSize: 16 },
+});
+
+export default IosDatePicker;
