@@ -82,3 +82,14 @@ export function countFlagsLeavingNotice(database, assetIds, targetNoticeId) {
     [JSON.stringify(assetIds), targetNoticeId],
   )[0].count;
 }
+
+/** Returns [{ id, noticeId }] for those of assetIds that have no flag of this type. */
+export function listAssetsWithoutFlag(database, assetIds, type) {
+  return database.execute(
+    `SELECT id, noticeId FROM Asset
+     WHERE id ${IN_ID_LIST} AND NOT EXISTS
+       (SELECT 1 FROM DisputeFlag WHERE assetId = Asset.id AND type = ?)
+     ORDER BY searchText`,
+    [JSON.stringify(assetIds), type],
+  );
+}

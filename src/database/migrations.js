@@ -19,10 +19,15 @@ function enableForeignKeys(database) {
   }
 }
 
+/** Returns 0 for a new or empty database file. */
+export function getSchemaVersion(database) {
+  return database.execute('PRAGMA user_version')[0].user_version;
+}
+
 /** Configures the connection and upgrades the schema to the current version. */
 export function migrateDatabase(database) {
   enableForeignKeys(database);
-  const [{ user_version: version }] = database.execute('PRAGMA user_version');
+  const version = getSchemaVersion(database);
   if (version > MIGRATIONS.length) {
     throw new NewerSchemaError(
       `user_version must be at most ${MIGRATIONS.length}, received ${version}`,

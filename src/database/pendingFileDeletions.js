@@ -19,3 +19,9 @@ export function listPendingFileDeletions(database) {
     .execute('SELECT filePath FROM PendingFileDeletion')
     .map(row => row.filePath);
 }
+
+/** Returns those of filePaths that are pending deletion. */
+export function filterPendingFileDeletions(database, filePaths) {
+  const pendingPaths = new Set(listPendingFileDeletions(database));
+  return filePaths.filter(filePath => pendingPaths.has(filePath));
+}

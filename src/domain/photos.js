@@ -1,10 +1,12 @@
 export const MAX_PHOTOS_PER_ASSET = 20;
 export const MAX_PDF_PHOTO_BYTES = 20000000;
 
+export const PHOTO_DIRECTORY = 'photos';
+
 const PHOTO_PATH_PATTERN = /^photos\/[\w-]+\.\w+$/;
 
 export function buildPhotoPath(photoId) {
-  return `photos/${photoId}.jpg`;
+  return `${PHOTO_DIRECTORY}/${photoId}.jpg`;
 }
 
 /**

@@ -1,0 +1,62 @@
+import { ENTITLEMENTS, isPaid } from '../domain/tierLimits';
+import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
+import { syncDevice } from './deviceSync';
+import { mergeSettingsInMemory, updateSettings } from './settings';
+
+const STORE_TIMEOUT_MS = 15000;
+
+async function readStoreAnswer(request) {
+  const answer = await rejectAfterTimeout(request, STORE_TIMEOUT_MS);
+  if (!ENTITLEMENTS.includes(answer?.entitlement)) {
+    throw new Error(
+      `entitlement must be one of ${ENTITLEMENTS}, received "${answer?.entitlement}"`,
+    );
+  }
+  return answer;
+}
+
+async function applyStoreAnswer(context, { entitlement, expiresAt = null }) {
+  const { services, store } = context;
+  const { settings, entitlementRevision } = store.getState();
+  const changes = {
+    entitlement,
+    entitlementExpiresAt: expiresAt,
+    entitlementCheckedAt: services.clock.getNow().toISOString(),
+  };
+  store.setState({ entitlementRevision: entitlementRevision + 1 });
+  // The answer holds even if caching it fails: the next refresh caches it again.
+  mergeSettingsInMemory(store, changes);
+  await Promise.allSettled([updateSettings(context, {})]);
+  if (entitlement !== settings.entitlement) {
+    syncDevice(context);
+  }
+}
+
+export function loadProducts({ services }) {
+  return rejectAfterTimeout(services.billing.getProducts(), STORE_TIMEOUT_MS);
+}
+
+export async function purchaseProduct(context, productId) {
+  const answer = await readStoreAnswer(
+    context.services.billing.purchase(productId),
+  );
+  if (!isPaid(answer.entitlement)) {
+    throw new Error(`purchase("${productId}") returned a free entitlement`);
+  }
+  await applyStoreAnswer(context, answer);
+}
+
+export async function restorePurchases(context) {
+  const answer = await readStoreAnswer(context.services.billing.restore());
+  await applyStoreAnswer(context, answer);
+}
+
+/** Discards the answer when a newer one, such as a purchase, was applied during the request. */
+export async function refreshEntitlement(context) {
+  const { services, store } = context;
+  const { entitlementRevision } = store.getState();
+  const answer = await readStoreAnswer(services.billing.getEntitlement());
+  if (store.getState().entitlementRevision === entitlementRevision) {
+    await applyStoreAnswer(context, answer);
+  }
+}

@@ -1,0 +1,52 @@
+import { listNotices } from '../database/notices';
+import {
+  deleteReminderRow,
+  listNoticeReminders,
+  upsertReminder,
+} from '../database/reminders';
+import { runTransaction } from '../database/runTransaction';
+import { reviseReminders } from '../domain/reminderRevision';
+
+/** Call inside a transaction. Returns whether a Reminder row changed. */
+export function rebuildNoticeReminders(
+  { services, store },
+  notice,
+  { hasDeadlineChanged = false } = {},
+) {
+  const { database, clock } = services;
+  const storedReminders = listNoticeReminders(database, notice.id);
+  const expectedReminders = reviseReminders({
+    notice,
+    storedReminders,
+    entitlement: store.getState().settings.entitlement,
+    now: clock.getNow(),
+    hasDeadlineChanged,
+  });
+  const obsoleteReminders = storedReminders.filter(
+    stored => !expectedReminders.some(({ kind }) => kind === stored.kind),
+  );
+  const changedReminders = expectedReminders.filter(
+    ({ kind, fireAt }) =>
+      !storedReminders.some(
+        stored => stored.kind === kind && stored.fireAt === fireAt,
+      ),
+  );
+  obsoleteReminders.forEach(({ id }) => deleteReminderRow(database, id));
+  changedReminders.forEach(reminder =>
+    upsertReminder(database, { ...reminder, noticeId: notice.id }),
+  );
+  return obsoleteReminders.length + changedReminders.length > 0;
+}
+
+/** Makes every notice's Reminder rows match the current entitlement. */
+export function rebuildAllReminders(context) {
+  const { database } = context.services;
+  const changeResults = runTransaction(database, () =>
+    listNotices(database).map(notice =>
+      rebuildNoticeReminders(context, notice),
+    ),
+  );
+  if (changeResults.includes(true)) {
+    context.store.getState().incrementDatabaseRevision();
+  }
+}
