@@ -7,6 +7,7 @@ export function createAppStore(today) {
     startupStatus: 'loading',
     settings: null,
     today,
+    isMotionReduced: false,
     isLocked: false,
     backgroundedAtMs: null,
     wasLockTurnedOff: false,

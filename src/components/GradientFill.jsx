@@ -1,0 +1,37 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { usePalette } from '../hooks/useTheme';
+
+/** Fills its parent with the header gradient. */
+const GradientFill = () => {
+  const palette = usePalette();
+  const gradientId = useId();
+
+  return (
+    <View
+      aria-hidden
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: palette.gradientEnd },
+      ]}
+    >
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+      >
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={palette.gradientStart} />
+            <Stop offset="1" stopColor={palette.gradientEnd} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100" height="100" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+};
+
+export default GradientFill;

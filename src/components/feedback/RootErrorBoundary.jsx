@@ -1,0 +1,40 @@
+import { Component } from 'react';
+import ActionButton from '../ActionButton';
+import GradientScreen from '../layout/GradientScreen';
+import IllustratedMessage from '../layout/IllustratedMessage';
+
+/** Wraps the root of each screen, so that a failed query is never shown as an empty list. */
+class RootErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  handleRetry = () => this.setState({ hasError: false });
+
+  render() {
+    if (!this.state.hasError) {
+      return this.props.children;
+    }
+    return (
+      <GradientScreen
+        footer={
+          <ActionButton
+            variant="inverse"
+            label="Retry"
+            onPress={this.handleRetry}
+          />
+        }
+      >
+        <IllustratedMessage
+          icon="alert-outline"
+          title="Couldn't show this screen"
+          message="Your saved records have not been changed. Try again, and restart the app if this keeps happening."
+        />
+      </GradientScreen>
+    );
+  }
+}
+
+export default RootErrorBoundary;

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import Chip from '../Chip';
+import FieldFrame from './FieldFrame';
+
+const ChoiceField = ({ form, name, label, labelsByValue }) => (
+  <FieldFrame form={form} name={name} label={label}>
+    <View role="radiogroup" aria-label={label} style={styles.options}>
+      {Object.entries(labelsByValue).map(([value, optionLabel]) => (
+        <Chip
+          key={value}
+          role="radio"
+          label={optionLabel}
+          aria-checked={value === form.values[name]}
+          isSelected={value === form.values[name]}
+          onPress={() => form.setValue(name, value)}
+        />
+      ))}
+    </View>
+  </FieldFrame>
+);
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+});
+
+export default ChoiceField;

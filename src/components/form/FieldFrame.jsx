@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../AppText';
+import ErrorMessage from './ErrorMessage';
+
+/** The label and error of a field. form is the result of useRecordForm. */
+const FieldFrame = ({ form, name, label, isOptional = false, children }) => {
+  const error = form.getError(name);
+
+  return (
+    <View
+      collapsable={false}
+      ref={node => form.registerContainer(name, node)}
+      style={styles.field}
+    >
+      {label && (
+        <AppText variant="captionStrong">
+          {label}
+          {isOptional && (
+            <AppText variant="caption" color="textSecondary">
+              {' optional'}
+            </AppText>
+          )}
+        </AppText>
+      )}
+      {children}
+      {error && <ErrorMessage message={error} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});
+
+export default FieldFrame;

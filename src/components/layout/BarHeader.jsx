@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { MIN_TARGET_SIZE } from '../../constants/layout';
+import AppText from '../AppText';
+import BackButton from './BackButton';
+import GradientHeader from './GradientHeader';
+
+/** The header with a centered title, for details and forms. */
+const BarHeader = ({
+  title,
+  action,
+  isModal = false,
+  isOverlapped = false,
+}) => (
+  <GradientHeader isOverlapped={isOverlapped}>
+    <View style={styles.row}>
+      <BackButton isModal={isModal} />
+      <AppText
+        role="heading"
+        variant="heading"
+        color="onPrimary"
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <View style={styles.action}>{action}</View>
+    </View>
+  </GradientHeader>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flex: 1, textAlign: 'center' },
+  action: { minWidth: MIN_TARGET_SIZE },
+});
+
+export default BarHeader;

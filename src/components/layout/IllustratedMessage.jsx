@@ -1,0 +1,51 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { COLUMN_STYLE } from '../../constants/layout';
+import AppText from '../AppText';
+import BinderIllustration from '../BinderIllustration';
+
+const MAX_ILLUSTRATION_SIZE = 260;
+
+/** The content of a GradientScreen. */
+const IllustratedMessage = ({ icon, title, message }) => {
+  const { height } = useSafeAreaFrame();
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
+    >
+      <View style={styles.illustration}>
+        <BinderIllustration
+          isInverse
+          icon={icon}
+          size={Math.min(MAX_ILLUSTRATION_SIZE, height * 0.3)}
+        />
+      </View>
+      <AppText
+        role="heading"
+        variant="display"
+        color="onPrimary"
+        maxFontSizeMultiplier={1.4}
+      >
+        {title}
+      </AppText>
+      <AppText variant="lead" color="onPrimaryMuted">
+        {message}
+      </AppText>
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    ...COLUMN_STYLE,
+    flexGrow: 1,
+    gap: 12,
+    padding: 24,
+    paddingTop: 12,
+  },
+  illustration: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});
+
+export default IllustratedMessage;

@@ -1,0 +1,4 @@
+export const FIRST_PAGE_SIZE = 20;
+
+/** The number of flags and assets on a detail screen before "See all". */
+export const PREVIEW_ROW_COUNT = 5;
