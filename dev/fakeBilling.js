@@ -1,4 +1,4 @@
-export const BILLING_MODES = ['succeed', 'lapse', 'delay', 'fail', 'refuse'];
+const BILLING_MODES = ['succeed', 'lapse', 'delay', 'fail', 'refuse'];
 
 /** Longer than the app's 15 s store timeout. */
 export const BILLING_DELAY_MS = 20000;

@@ -6,6 +6,8 @@ export function createFakeClock() {
     getNow: () => new Date(Date.now() + offsetMs),
 
     // Controls
+    getOffsetMs: () => offsetMs,
+
     /** now is a Date, or a string or number that the Date constructor accepts. */
     setNow(now) {
       offsetMs = new Date(now).getTime() - Date.now();

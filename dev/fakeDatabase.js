@@ -45,16 +45,13 @@ export function createFakeDatabase({ SQL }) {
 
     // Controls
     importBytes,
-
-    exportBytes() {
-      const [{ foreign_keys: foreignKeys }] = execute('PRAGMA foreign_keys');
-      const bytes = getConnection().export();
-      // export() reopens the connection, which resets its pragmas.
-      execute(`PRAGMA foreign_keys = ${foreignKeys}`);
-      return bytes;
-    },
+    exportBytes: () => getConnection().export(),
 
     /** As at process exit, an open transaction rolls back and pragmas reset. */
-    closeConnection: () => importBytes(getConnection().export()),
+    closeConnection() {
+      // SAVEPOINT makes ROLLBACK valid when no transaction is open.
+      getConnection().run('SAVEPOINT closing; ROLLBACK');
+      importBytes(getConnection().export());
+    },
   };
 }

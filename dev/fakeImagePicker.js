@@ -10,19 +10,22 @@ export function createFakeImagePicker({
   let status = 'picked';
   let imageCount = 0;
 
+  function saveImage(base64) {
+    if (base64 === null) {
+      return { status: 'cancelled' };
+    }
+    imageCount += 1;
+    const path = `${temporaryDirectory}/${imageCount}.jpg`;
+    fileSystem.writeFile(path, base64);
+    return { status: 'picked', path };
+  }
+
   return {
     async pickImage(source) {
       if (status !== 'picked') {
         return { status };
       }
-      const base64 = await readImage(source);
-      if (base64 === null) {
-        return { status: 'cancelled' };
-      }
-      imageCount += 1;
-      const path = `${temporaryDirectory}/${imageCount}.jpg`;
-      fileSystem.writeFile(path, base64);
-      return { status: 'picked', path };
+      return readImage(source).then(saveImage, () => ({ status: 'failed' }));
     },
 
     deleteTemporaryFiles: () => fileSystem.deletePath(temporaryDirectory),
