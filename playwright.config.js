@@ -1,0 +1,27 @@
+const { defineConfig } = require('@playwright/test');
+const { findChromium } = require('./dev/findChromium');
+
+const port = Number(process.env.PREVIEW_PORT ?? 5174);
+const baseURL = `http://localhost:${port}`;
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  outputDir: 'out/e2e',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120000,
+  expect: { timeout: 15000 },
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+    launchOptions: { executablePath: findChromium() },
+    screenshot: 'only-on-failure',
+  },
+  webServer: {
+    command: `npm run dev -- --port ${port} --strictPort`,
+    url: baseURL,
+    reuseExistingServer: !process.env.CI,
+  },
+});
