@@ -5,7 +5,7 @@ import {
   buildCalloutBlock,
   buildStateBlocks,
   buildTaxabilityBlock,
-  CALLOUT_CSS,
+  COVER_CSS,
 } from './checklist/coverBlocks';
 import {
   buildDisputeTypePages,
@@ -52,7 +52,7 @@ export function buildChecklistHtml({ notice, settings, today }) {
   ];
   return buildDocument({
     title: TITLE,
-    css: CALLOUT_CSS + TICK_LIST_CSS,
+    css: COVER_CSS + TICK_LIST_CSS,
     pages: pages.map(html => ({ html })),
     notice,
     settings,

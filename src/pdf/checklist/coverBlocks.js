@@ -1,16 +1,19 @@
 import { formatLongDate } from '../../domain/calendarDate';
 import { isPropertyTaxed } from '../../domain/stateReferences';
 import { buildTextBlock, EMPTY_BLOCK, joinBlocks } from '../layout/blocks';
-import { buildEntryBlock } from '../layout/entryBlock';
 import { escapeHtml } from '../layout/escapeHtml';
 import { buildSectionHeadingBlock } from '../layout/headings';
 
 const CALLOUT_TITLE_AND_PADDING_HEIGHT = 56;
+const TOPIC_TITLE_HEIGHT = 26;
+const PARAGRAPH_GAP_HEIGHT = 5;
 
-export const CALLOUT_CSS = `
+export const COVER_CSS = `
 .callout { padding-top: 16px; }
 .callout div { padding: 8px 12px; border: 2px solid #000; }
 .callout h3 { font-size: 13px; line-height: 20px; }
+.topicTitle { height: ${TOPIC_TITLE_HEIGHT}px; padding-top: 10px; font-size: 13px; }
+.stateText { padding-top: ${PARAGRAPH_GAP_HEIGHT}px; }
 `;
 
 export function buildCalloutBlock(title, text) {
@@ -30,6 +33,20 @@ export function buildTaxabilityBlock(stateReference) {
       );
 }
 
+function buildTopicBlock(title, text) {
+  const paragraphs = text.split('\n\n').map(paragraph => {
+    const { html, height } = buildTextBlock(paragraph, 'stateText');
+    return { html, height: height + PARAGRAPH_GAP_HEIGHT };
+  });
+  return joinBlocks([
+    {
+      html: `<h3 class="topicTitle">${title}</h3>`,
+      height: TOPIC_TITLE_HEIGHT,
+    },
+    ...paragraphs,
+  ]);
+}
+
 export function buildStateBlocks({ name, windowText, boardText, revised }) {
   return [
     joinBlocks([
@@ -38,8 +55,8 @@ export function buildStateBlocks({ name, windowText, boardText, revised }) {
         `Revised ${formatLongDate(revised)}. Verify locally, and use the deadline on your notice.`,
         'entryDetail',
       ),
-      buildEntryBlock({ title: 'Typical window', text: windowText }),
+      buildTopicBlock('Typical window', windowText),
     ]),
-    buildEntryBlock({ title: 'Appeals board', text: boardText }),
+    buildTopicBlock('Appeals board', boardText),
   ];
 }

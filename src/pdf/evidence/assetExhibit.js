@@ -2,12 +2,8 @@ import { formatMediumDate } from '../../domain/calendarDate';
 import { ASSET_STATUS_LABELS, CATEGORY_LABELS } from '../../domain/labels';
 import { formatInteger } from '../../domain/money';
 import { formatCount, joinDetails } from '../../domain/text';
-import { buildTextBlock, joinBlocks, paginateBlocks } from '../layout/blocks';
-import {
-  renderTable,
-  TABLE_HEADER_HEIGHT,
-  TOTAL_ROW_HEIGHT,
-} from '../layout/table';
+import { buildTextBlock } from '../layout/blocks';
+import { buildTotalRowBlock, paginateTable } from '../layout/table';
 import { TEXT_STYLES } from '../layout/textStyles';
 import {
   describeUnknownCosts,
@@ -29,6 +25,7 @@ export const ASSET_CSS = `
 .assets td { padding: 2px 0; }
 .assets td:nth-child(2) { padding-right: 12px; }
 .assets .disposed_ghost, .assets .misclassified { font-weight: bold; }
+.assets .disposed_ghost p { white-space: nowrap; }
 .assetDetail { color: #444; font-weight: normal; }
 `;
 
@@ -64,34 +61,29 @@ function buildAssetRowBlock(asset, index) {
   };
 }
 
-function buildTotalRowBlock(assets) {
-  return {
-    html: `<tr class="total">
-<td></td>
+function renderTotalCells(assets) {
+  return `<td></td>
 <td colspan="2">Cost total, ${formatCount(assets.length, 'asset')}</td>
-<td colspan="3" class="numeric">${formatCostTotal(assets)}</td>
-</tr>`,
-    height: TOTAL_ROW_HEIGHT,
-  };
+<td colspan="3" class="numeric">${formatCostTotal(assets)}</td>`;
 }
 
 export function buildAssetExhibit(assets, pageHeight) {
   if (assets.length === 0) {
     return null;
   }
-  const rows = assets.map(buildAssetRowBlock);
-  // Joined to the last row, the total is never alone on a page.
-  const lastRows = joinBlocks([rows.pop(), buildTotalRowBlock(assets)]);
+  const table = {
+    columns: COLUMNS,
+    rows: assets.map(buildAssetRowBlock),
+    totalRow: buildTotalRowBlock(renderTotalCells(assets)),
+    className: 'assets',
+  };
   return {
     title: 'Asset list',
     subtitle: joinDetails(
-      'Year acquired and original cost, which is the total for its row',
+      'Year is the year acquired, and cost is the total for the row',
       describeUnknownCosts(assets),
     ),
     itemCount: assets.length,
-    pages: paginateBlocks(
-      [...rows, lastRows],
-      pageHeight - TABLE_HEADER_HEIGHT,
-    ).map(rowsHtml => renderTable(COLUMNS, rowsHtml, 'assets')),
+    pages: paginateTable(table, pageHeight),
   };
 }

@@ -1,12 +1,10 @@
 import { CATEGORY_LABELS } from '../../domain/labels';
 import { joinDetails } from '../../domain/text';
-import { joinBlocks, paginateBlocks } from '../layout/blocks';
 import {
+  buildRowBlock,
+  buildTotalRowBlock,
+  paginateTable,
   renderNumericCells,
-  renderTable,
-  TABLE_HEADER_HEIGHT,
-  TABLE_ROW_HEIGHT,
-  TOTAL_ROW_HEIGHT,
 } from '../layout/table';
 import {
   describeUnknownCosts,
@@ -36,26 +34,17 @@ function renderCostCells(assets, categories) {
   return renderNumericCells([...categoryTotals, formatCostTotal(assets)]);
 }
 
-function buildRowBlocks(assets, categories) {
+function buildYearRowBlocks(assets, categories) {
   const assetsByYear = groupItems(
     assets,
     asset => asset.acquisitionYear ?? UNKNOWN_YEAR,
   );
   const years = [...assetsByYear.keys()].sort((left, right) => right - left);
-  const rows = years.map(year => {
+  return years.map(year => {
     const label = year === UNKNOWN_YEAR ? 'No year' : year;
     const cellsHtml = renderCostCells(assetsByYear.get(year), categories);
-    return {
-      html: `<tr><td>${label}</td>${cellsHtml}</tr>`,
-      height: TABLE_ROW_HEIGHT,
-    };
+    return buildRowBlock(`<td>${label}</td>${cellsHtml}`);
   });
-  const totalRow = {
-    html: `<tr class="total"><td>Total</td>${renderCostCells(assets, categories)}</tr>`,
-    height: TOTAL_ROW_HEIGHT,
-  };
-  const lastRows = joinBlocks([rows.pop(), totalRow]);
-  return [...rows, lastRows];
 }
 
 export function buildCostExhibit(assets, pageHeight) {
@@ -73,16 +62,20 @@ export function buildCostExhibit(assets, pageHeight) {
     })),
     { label: 'Total', isNumeric: true },
   ];
-  const className = `costs ${getAmountSizeClass(assets)}`;
+  const table = {
+    columns,
+    rows: buildYearRowBlocks(assets, categories),
+    totalRow: buildTotalRowBlock(
+      `<td>Total</td>${renderCostCells(assets, categories)}`,
+    ),
+    className: `costs ${getAmountSizeClass(assets)}`,
+  };
   return {
     title: 'Cost by category and year acquired',
     subtitle: joinDetails(
       'Original cost of the listed assets, in all statuses',
       describeUnknownCosts(assets),
     ),
-    pages: paginateBlocks(
-      buildRowBlocks(assets, categories),
-      pageHeight - TABLE_HEADER_HEIGHT,
-    ).map(rowsHtml => renderTable(columns, rowsHtml, className)),
+    pages: paginateTable(table, pageHeight),
   };
 }

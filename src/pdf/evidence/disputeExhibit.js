@@ -10,7 +10,7 @@ function buildFlagBlock(flag, number, citation) {
     aside: Number.isInteger(flag.userFigureCents)
       ? `Owner's figure: ${formatCentsWithDecimals(flag.userFigureCents)}`
       : null,
-    detail: citation ?? 'The notice as a whole',
+    detail: citation,
     text: flag.description,
   });
 }
@@ -24,7 +24,7 @@ export function buildDisputeExhibit(flags, citationsByAssetId, pageHeight) {
   );
   return {
     title: 'Dispute points',
-    subtitle: "The points that the owner raises, in the owner's words",
+    subtitle: 'The points that the owner raises about this notice',
     itemCount: flags.length,
     pages: paginateBlocks(blocks, pageHeight),
   };

@@ -4,11 +4,10 @@ import { formatCount, joinDetails } from '../../domain/text';
 import { EMPTY_BLOCK, joinBlocks } from '../layout/blocks';
 import { buildSectionHeadingBlock } from '../layout/headings';
 import {
+  buildRowBlock,
+  buildTableBlock,
+  buildTotalRowBlock,
   renderNumericCells,
-  renderTable,
-  TABLE_HEADER_HEIGHT,
-  TABLE_ROW_HEIGHT,
-  TOTAL_ROW_HEIGHT,
 } from '../layout/table';
 import {
   describeUnknownCosts,
@@ -79,16 +78,12 @@ export function buildStatusBlock(assets) {
   }
   const rows = Object.entries(ASSET_STATUS_LABELS).map(([status, label]) => {
     const statusAssets = assets.filter(asset => asset.status === status);
-    return `<tr>${renderStatusCells(label, statusAssets)}</tr>`;
+    return buildRowBlock(renderStatusCells(label, statusAssets));
   });
-  const totalRow = `<tr class="total">${renderStatusCells('Total', assets)}</tr>`;
+  const totalRow = buildTotalRowBlock(renderStatusCells('Total', assets));
   return joinBlocks([
     buildSectionHeadingBlock('Assets by status'),
-    {
-      html: renderTable(STATUS_COLUMNS, rows.join('') + totalRow),
-      height:
-        TABLE_HEADER_HEIGHT + rows.length * TABLE_ROW_HEIGHT + TOTAL_ROW_HEIGHT,
-    },
+    buildTableBlock(STATUS_COLUMNS, [...rows, totalRow]),
   ]);
 }
 
@@ -107,13 +102,12 @@ export function buildIndexBlock(exhibits, coverPageCount) {
     const contents = itemCount
       ? `${title} (${formatInteger(itemCount)})`
       : title;
-    return `<tr><td><b>${index + 1}</b></td><td>${contents}</td><td class="numeric">${pageRange}</td></tr>`;
+    return buildRowBlock(
+      `<td><b>${index + 1}</b></td><td>${contents}</td>${renderNumericCells([pageRange])}`,
+    );
   });
   return joinBlocks([
     buildSectionHeadingBlock('Exhibits'),
-    {
-      html: renderTable(INDEX_COLUMNS, rows.join('')),
-      height: TABLE_HEADER_HEIGHT + rows.length * TABLE_ROW_HEIGHT,
-    },
+    buildTableBlock(INDEX_COLUMNS, rows),
   ]);
 }

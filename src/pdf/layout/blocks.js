@@ -1,5 +1,9 @@
 import { escapeHtml } from './escapeHtml';
-import { estimateLineCount } from './lineEstimate';
+import {
+  estimateLineCount,
+  isLongerThanLine,
+  splitTokens,
+} from './lineEstimate';
 import { TEXT_STYLES } from './textStyles';
 
 // A block is { html, height }, where height is an upper bound in px. A block
@@ -8,6 +12,22 @@ import { TEXT_STYLES } from './textStyles';
 
 export const EMPTY_BLOCK = { html: '', height: 0 };
 
+/**
+ * A word longer than a line may break anywhere, as estimateLines assumes.
+ * Breaking only at its hyphens or slashes could take more lines than estimated.
+ */
+export function renderParagraph(text, styleName) {
+  const { charactersPerLine } = TEXT_STYLES[styleName];
+  const renderToken = token =>
+    isLongerThanLine(token, charactersPerLine)
+      ? `<span class="longWord">${escapeHtml(token)}</span>`
+      : escapeHtml(token);
+  const textHtml = isLongerThanLine(text, charactersPerLine)
+    ? splitTokens(text).map(renderToken).join('')
+    : escapeHtml(text);
+  return `<p class="${styleName}">${textHtml}</p>`;
+}
+
 /** Escapes text. Returns EMPTY_BLOCK when text is empty, null or undefined. */
 export function buildTextBlock(text, styleName) {
   if (!text) {
@@ -15,7 +35,7 @@ export function buildTextBlock(text, styleName) {
   }
   const { lineHeight, charactersPerLine } = TEXT_STYLES[styleName];
   return {
-    html: `<p class="${styleName}">${escapeHtml(text)}</p>`,
+    html: renderParagraph(text, styleName),
     height: estimateLineCount(text, charactersPerLine) * lineHeight,
   };
 }

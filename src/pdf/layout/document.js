@@ -24,8 +24,9 @@ const PAGE_CSS = `
 @page { size: letter; margin: 0; }
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { color: #000; font: 12px/16px Helvetica, Arial, sans-serif; font-variant-ligatures: no-common-ligatures; }
+body { color: #000; font: 12px/16px Helvetica, Arial, 'Liberation Sans', sans-serif; font-variant-ligatures: no-common-ligatures; }
 p { white-space: pre-wrap; word-wrap: break-word; tab-size: 3; }
+.longWord { word-break: break-all; line-break: anywhere; }
 .page { position: relative; width: ${PAGE_WIDTH}px; height: ${PAGE_HEIGHT}px; margin: 0 auto; padding-top: ${PAGE_PADDING_TOP}px; }
 .page + .page { page-break-before: always; }
 footer { position: absolute; bottom: 8px; width: 100%; padding-top: 5px; border-top: 1px solid #000; color: #333; }

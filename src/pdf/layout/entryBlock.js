@@ -1,4 +1,4 @@
-import { buildTextBlock, joinBlocks } from './blocks';
+import { buildTextBlock, joinBlocks, renderParagraph } from './blocks';
 import { escapeHtml } from './escapeHtml';
 import { estimateLines } from './lineEstimate';
 import { TEXT_STYLES } from './textStyles';
@@ -28,7 +28,7 @@ function buildEntryPart({ number, title, aside, detail }, lines) {
     },
     buildTextBlock(detail, 'entryDetail'),
     {
-      html: `<p class="entryText">${escapeHtml(lines.join(''))}</p>`,
+      html: renderParagraph(lines.join(''), 'entryText'),
       height: lines.length * lineHeight,
     },
   ]);

@@ -4,7 +4,7 @@ export const PAGE_HEADING_HEIGHT = 58;
 const SECTION_HEADING_HEIGHT = 48;
 
 export const HEADING_CSS = `
-h1, h2 { font-family: Georgia, 'Times New Roman', serif; }
+h1, h2 { font-family: Georgia, 'Liberation Serif', serif; }
 .pageHeading { height: ${PAGE_HEADING_HEIGHT}px; border-bottom: 2px solid #000; }
 .pageHeading h2 { font-size: 22px; line-height: 30px; }
 .pageHeading p { color: #444; font-size: 11px; }

@@ -4,7 +4,7 @@ const WIDE_CHARACTER_PATTERN = /[^a-ln-vx-z0-9 .,:;'"!?()/#$·-]/g;
 // Emoji in this range are one code unit and about 1.3 em, so they count three times.
 const SYMBOL_PATTERN = /[\u2190-\u2bff]/g;
 const LINE_BREAK_PATTERN = /[\n\r\u2028\u2029]/;
-const TOKEN_PATTERN = /\r\n|\s|\S+/g;
+const TOKEN_PATTERN = /[^ \t\n\r\u2028\u2029]+|\r\n|\s/g;
 
 function getWeightedLength(text) {
   return (
@@ -12,6 +12,15 @@ function getWeightedLength(text) {
     (text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0) +
     (text.match(SYMBOL_PATTERN)?.length ?? 0)
   );
+}
+
+/** Returns the words and the single whitespace characters of text, in order. */
+export function splitTokens(text) {
+  return text.match(TOKEN_PATTERN) ?? [];
+}
+
+export function isLongerThanLine(text, charactersPerLine) {
+  return getWeightedLength(text) > charactersPerLine;
 }
 
 /**
@@ -40,7 +49,7 @@ export function estimateLines(text, charactersPerLine) {
     }
   }
 
-  for (const token of text.match(TOKEN_PATTERN) ?? []) {
+  for (const token of splitTokens(text)) {
     if (LINE_BREAK_PATTERN.test(token)) {
       lines[lines.length - 1] += token;
       startLine();
@@ -55,7 +64,7 @@ export function estimateLines(text, charactersPerLine) {
 export function estimateLineCount(text, charactersPerLine) {
   const isSingleLine =
     text !== '' &&
-    getWeightedLength(text) <= charactersPerLine &&
+    !isLongerThanLine(text, charactersPerLine) &&
     !LINE_BREAK_PATTERN.test(text);
   return isSingleLine ? 1 : estimateLines(text, charactersPerLine).length;
 }

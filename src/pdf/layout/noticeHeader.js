@@ -3,6 +3,7 @@ import { getStateReference } from '../../domain/stateReferences';
 import { buildTextBlock, EMPTY_BLOCK, joinBlocks } from './blocks';
 
 const MASTHEAD_HEIGHT = 76;
+const OWNER_BLANK_HEIGHT = 30;
 const GRID_GAP_HEIGHT = 14;
 const FIELD_LABEL_AND_PADDING_HEIGHT = 26;
 
@@ -12,6 +13,7 @@ export const NOTICE_HEADER_CSS = `
 .preparedDate { float: right; color: #444; }
 .ownerName, .fieldValue { font-weight: bold; }
 .ownerContact { color: #444; }
+.ownerBlank { height: ${OWNER_BLANK_HEIGHT}px; padding-top: 12px; border-bottom: 1px solid #000; color: #444; }
 .gridGap { height: ${GRID_GAP_HEIGHT}px; border-bottom: 1px solid #888; }
 .fields td { padding: 6px 8px; border: solid #888; border-width: 0 1px 1px 0; }
 .fields td:first-child { border-left-width: 1px; }
@@ -43,6 +45,13 @@ export function buildFieldRowBlock(fields) {
   };
 }
 
+/** Boards ask for the owner's name, so an empty businessName prints a line to write on. */
+function buildOwnerNameBlock(businessName) {
+  return businessName
+    ? buildTextBlock(businessName, 'ownerName')
+    : { html: '<p class="ownerBlank">Owner</p>', height: OWNER_BLANK_HEIGHT };
+}
+
 function formatOptionalDate(calendarDate) {
   return calendarDate ? formatLongDate(calendarDate) : null;
 }
@@ -56,7 +65,7 @@ export function buildNoticeHeaderBlock({ title, notice, settings, today }) {
 </header>`;
   return joinBlocks([
     { html: mastheadHtml, height: MASTHEAD_HEIGHT },
-    buildTextBlock(settings.businessName, 'ownerName'),
+    buildOwnerNameBlock(settings.businessName),
     buildTextBlock(settings.businessAddress, 'ownerContact'),
     buildTextBlock(settings.businessPhone, 'ownerContact'),
     { html: '<div class="gridGap"></div>', height: GRID_GAP_HEIGHT },

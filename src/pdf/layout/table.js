@@ -1,6 +1,8 @@
-export const TABLE_HEADER_HEIGHT = 24;
-export const TABLE_ROW_HEIGHT = 24;
-export const TOTAL_ROW_HEIGHT = 26;
+import { joinBlocks, paginateBlocks } from './blocks';
+
+const HEADER_HEIGHT = 24;
+const ROW_HEIGHT = 24;
+const TOTAL_ROW_HEIGHT = 26;
 
 export const TABLE_CSS = `
 table { width: 100%; table-layout: fixed; border-spacing: 0; font: inherit; }
@@ -18,7 +20,7 @@ function renderHeaderCell({ label, width, isNumeric }) {
 }
 
 /** A column is { label, width, isNumeric }. Columns without a width share the rest. */
-export function renderTable(columns, rowsHtml, className = '') {
+function renderTable(columns, rowsHtml, className = '') {
   return `<table class="data ${className}">
 <thead><tr>${columns.map(renderHeaderCell).join('')}</tr></thead>
 <tbody>${rowsHtml}</tbody>
@@ -27,4 +29,34 @@ export function renderTable(columns, rowsHtml, className = '') {
 
 export function renderNumericCells(values) {
   return values.map(value => `<td class="numeric">${value}</td>`).join('');
+}
+
+/** Every cell must fit one line. */
+export function buildRowBlock(cellsHtml) {
+  return { html: `<tr>${cellsHtml}</tr>`, height: ROW_HEIGHT };
+}
+
+export function buildTotalRowBlock(cellsHtml) {
+  return {
+    html: `<tr class="total">${cellsHtml}</tr>`,
+    height: TOTAL_ROW_HEIGHT,
+  };
+}
+
+/** A table that stays on one page. */
+export function buildTableBlock(columns, rows) {
+  const { html, height } = joinBlocks(rows);
+  return { html: renderTable(columns, html), height: HEADER_HEIGHT + height };
+}
+
+/** Returns one table for each page. totalRow is never alone on its page. */
+export function paginateTable(
+  { columns, rows, totalRow, className },
+  pageHeight,
+) {
+  const lastRows = joinBlocks([...rows.slice(-1), totalRow]);
+  return paginateBlocks(
+    [...rows.slice(0, -1), lastRows],
+    pageHeight - HEADER_HEIGHT,
+  ).map(rowsHtml => renderTable(columns, rowsHtml, className));
 }

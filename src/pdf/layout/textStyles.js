@@ -7,6 +7,7 @@ export const TEXT_STYLES = {
   ownerContact: { fontSize: 12, lineHeight: 16, charactersPerLine: 97 },
   fieldValue: { fontSize: 12, lineHeight: 16, charactersPerLine: 43 },
   calloutText: { fontSize: 12, lineHeight: 17, charactersPerLine: 93 },
+  stateText: { fontSize: 12, lineHeight: 16, charactersPerLine: 97 },
   entryDetail: { fontSize: 12, lineHeight: 17, charactersPerLine: 92 },
   entryText: { fontSize: 13, lineHeight: 18, charactersPerLine: 85 },
   assetName: { fontSize: 12, lineHeight: 15, charactersPerLine: 43 },
