@@ -1,12 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
 /** Holds the state that is not a record. Records exist only in SQLite. */
-export function createAppStore(today) {
+export function createAppStore({ today, isAppActive }) {
   return createStore(set => ({
     // loading, ready, settings_unreadable, database_unreadable, app_outdated or deletion_failed
     startupStatus: 'loading',
     settings: null,
     today,
+    isAppActive,
     isMotionReduced: false,
     isLocked: false,
     backgroundedAtMs: null,

@@ -60,7 +60,7 @@ export function linkAssets(context, assetIds, noticeId) {
 }
 
 /** Queues the photo files in the same transaction, so the next launch completes an interrupted delete. */
-export async function deleteAssets(context, assetIds) {
+export function deleteAssets(context, assetIds) {
   const { services } = context;
   const filePaths = listPhotos(services.database, assetIds).map(
     photo => photo.filePath,
@@ -69,5 +69,5 @@ export async function deleteAssets(context, assetIds) {
     queueFileDeletions(database, filePaths);
     deleteAssetRows(database, assetIds);
   });
-  await deletePendingFiles(services, filePaths);
+  deletePendingFiles(services, filePaths);
 }

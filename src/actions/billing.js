@@ -46,9 +46,11 @@ export async function purchaseProduct(context, productId) {
   await applyStoreAnswer(context, answer);
 }
 
+/** Resolves to the entitlement that the store reports. */
 export async function restorePurchases(context) {
   const answer = await readStoreAnswer(context.services.billing.restore());
   await applyStoreAnswer(context, answer);
+  return answer.entitlement;
 }
 
 /** Discards the answer when a newer one, such as a purchase, was applied during the request. */

@@ -7,7 +7,10 @@ import { createTaskQueue } from '../utils/createTaskQueue';
 export function createActionContext(services) {
   return {
     services,
-    store: createAppStore(toCalendarDate(services.clock.getNow())),
+    store: createAppStore({
+      today: toCalendarDate(services.clock.getNow()),
+      isAppActive: services.appState.getCurrentState() === 'active',
+    }),
     enqueueSettingsWrite: createTaskQueue(),
     enqueueDeviceSync: createTaskQueue(),
   };

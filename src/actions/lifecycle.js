@@ -22,8 +22,9 @@ export function refreshDeviceState(context) {
   ]);
 }
 
-/** Ignores "inactive", which iOS reports during the Face ID prompt. */
+/** "inactive" does not count toward the lock: iOS reports it during the Face ID prompt. */
 export function handleAppStateChange(context, appState) {
+  context.store.setState({ isAppActive: appState === 'active' });
   if (appState === 'background') {
     recordBackgroundTime(context);
   } else if (appState === 'active') {

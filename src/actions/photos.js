@@ -75,10 +75,10 @@ export function editPhoto(context, photoId, formValues) {
   writeRecords(context, database => updatePhoto(database, photoId, fields));
 }
 
-export async function deletePhoto(context, { id, filePath }) {
+export function deletePhoto(context, { id, filePath }) {
   writeRecords(context, database => {
     queueFileDeletions(database, [filePath]);
     deletePhotoRow(database, id);
   });
-  await deletePendingFiles(context.services, [filePath]);
+  deletePendingFiles(context.services, [filePath]);
 }

@@ -15,10 +15,12 @@ export async function refreshNotificationPermission({ services, store }) {
   });
 }
 
+/** A failed request counts as denied, so the banner links to the system settings. */
 export async function requestNotificationPermission(context) {
   const { services, store } = context;
-  store.setState({
-    notificationPermission: await services.notifications.requestPermission(),
-  });
+  const notificationPermission = await services.notifications
+    .requestPermission()
+    .catch(() => 'denied');
+  store.setState({ notificationPermission });
   syncDevice(context);
 }

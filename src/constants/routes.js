@@ -31,6 +31,7 @@ export const ROUTES = {
   disposalSheet: 'DisposalSheet',
   hearingDatesSheet: 'HearingDatesSheet',
   evidencePdfSheet: 'EvidencePdfSheet',
+  photoChoiceSheet: 'PhotoChoiceSheet',
   checklistPdfSheet: 'ChecklistPdfSheet',
   businessProfileSheet: 'BusinessProfileSheet',
   deleteAllDataSheet: 'DeleteAllDataSheet',

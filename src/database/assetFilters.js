@@ -1,5 +1,5 @@
 import { splitSearchTerms } from '../domain/searchText';
-import { buildWhereClause } from './statements';
+import { IN_ID_LIST, buildWhereClause } from './statements';
 
 // More words than a name, a tag and a location can hold together, and fewer
 // than SQLite's expression depth limit of 1,000.
@@ -18,6 +18,7 @@ function buildSearchConditions(query) {
  */
 export function buildAssetFilterClause({
   query = '',
+  assetIds,
   noticeId,
   linkableNoticeId,
   category,
@@ -29,6 +30,7 @@ export function buildAssetFilterClause({
 }) {
   return buildWhereClause([
     ...buildSearchConditions(query),
+    assetIds && [`id ${IN_ID_LIST}`, JSON.stringify(assetIds)],
     noticeId !== undefined && ['noticeId IS ?', noticeId],
     linkableNoticeId && [
       '(noticeId = ? OR noticeId IS NULL)',

@@ -1,6 +1,6 @@
 import { buildAssetFilterClause } from './assetFilters';
 
-/** Returns a page of assets in walking order: by location, then by name. */
+/** Returns a page of assets ordered by location, then by name. */
 export function listInventoryAssets(database, { limit, ...filters }) {
   const where = buildAssetFilterClause(filters);
   return database.execute(
@@ -18,7 +18,7 @@ export function getInventoryProgress(database, noticeId) {
   return database.execute(
     `SELECT count(*) AS assetCount,
        count(verifiedAt) AS verifiedCount,
-       count(verifiedAt) FILTER (WHERE status = 'disposed_ghost') AS goneCount,
+       count(verifiedAt) FILTER (WHERE status = 'disposed_ghost') AS disposedCount,
        max(verifiedAt) AS lastVerifiedAt
      FROM Asset WHERE noticeId = ?`,
     [noticeId],

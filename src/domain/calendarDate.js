@@ -39,6 +39,11 @@ export function formatMediumDate(calendarDate) {
   return parseCalendarDate(calendarDate).format('MMM D, YYYY');
 }
 
+/** Formats the local date of an ISO 8601 instant as "Apr 29, 2027". */
+export function formatInstantAsDate(instant) {
+  return moment(new Date(instant)).format('MMM D, YYYY');
+}
+
 /** "Apr 29" */
 export function formatMonthAndDay(calendarDate) {
   return parseCalendarDate(calendarDate).format('MMM D');

@@ -2,6 +2,7 @@ import {
   addDays,
   addYears,
   formatLongDate,
+  formatShortDate,
   parseLocalDateTime,
 } from './calendarDate';
 import { toCalendarDate } from './deadline';
@@ -17,8 +18,9 @@ export function isUpcoming({ fireAt }, now) {
   return fireAt !== null && parseLocalDateTime(fireAt) > now;
 }
 
-export function getReminderDate({ fireAt }) {
-  return fireAt.slice(0, 'YYYY-MM-DD'.length);
+export function formatReminderTime({ fireAt }, today) {
+  const [calendarDate] = fireAt.split('T');
+  return `${formatShortDate(calendarDate, today)} at 9:00 AM`;
 }
 
 function buildFreeReminders(appealDeadline, now) {

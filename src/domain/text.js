@@ -9,3 +9,12 @@ export function formatCount(count, singular, plural = `${singular}s`) {
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function splitParagraphs(text) {
+  return text.split('\n\n');
+}
+
+/** Returns null for a single item, which needs no mention. */
+export function formatQuantity(quantity) {
+  return quantity > 1 ? `Qty ${formatInteger(quantity)}` : null;
+}

@@ -1,16 +1,17 @@
 import { useEffect } from 'react';
 import { useActionContext } from './useActionContext';
 
-/** Consumes Android's back button while the component is mounted. */
-export function useBackPress(onPress) {
+/** Consumes Android's back button while the component is mounted and isEnabled. */
+export function useBackPress(onPress, { isEnabled = true } = {}) {
   const { backHandler } = useActionContext().services;
 
-  useEffect(
-    () =>
-      backHandler.subscribeToPress(() => {
-        onPress?.();
-        return true;
-      }),
-    [backHandler, onPress],
-  );
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    return backHandler.subscribeToPress(() => {
+      onPress?.();
+      return true;
+    });
+  }, [backHandler, onPress, isEnabled]);
 }

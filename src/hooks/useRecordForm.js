@@ -22,9 +22,10 @@ function getFieldErrors(schema, values, today) {
 /**
  * The behavior that every form shares. onSave(values, intent) receives valid
  * values and the argument of submitForm. The form keeps its input when onSave
- * throws. The fields of schema must be in display order.
+ * throws. The fields of schema must be in display order. hasChanges, when
+ * given, overrides whether leaving asks first.
  */
-export function useRecordForm({ schema, initialValues, onSave }) {
+export function useRecordForm({ schema, initialValues, hasChanges, onSave }) {
   const today = useToday();
   const fieldFocus = useFieldFocus();
   const { requestFeature } = useFeatureGate();
@@ -54,7 +55,7 @@ export function useRecordForm({ schema, initialValues, onSave }) {
   });
   const errors = getFieldErrors(schema, formik.values, today);
   const closeForm = useDiscardGuard({
-    hasChanges: formik.dirty,
+    hasChanges: hasChanges ?? formik.dirty,
     isSaving: formik.isSubmitting,
   });
 

@@ -24,10 +24,10 @@ export const assetSchema = object({
   status: string().required().oneOf(Object.keys(ASSET_STATUS_LABELS)),
   acquisitionYear: buildYearRule({ minYear: 1900, maxYearsAhead: 0 }),
   originalCost: buildMoneyRule(),
-  quantity: buildCountRule(MAX_QUANTITY),
   disposalDate: buildDateRule(),
   location: buildTextRule(MAX_LINE_LENGTH),
   tag: buildTextRule(MAX_LINE_LENGTH),
+  quantity: buildCountRule(MAX_QUANTITY),
   notes: buildTextRule(MAX_NOTES_LENGTH),
 });
 

@@ -53,6 +53,24 @@ export function toNoticeFormValues(notice) {
   };
 }
 
+export function toNextYearFormValues({
+  taxYear,
+  fieldOffice,
+  accountNumber,
+  stateCode,
+}) {
+  return {
+    ...toNoticeFormValues({
+      taxYear: taxYear + 1,
+      fieldOffice,
+      accountNumber,
+      stateCode,
+    }),
+    includeDisposed: false,
+    includeFlags: false,
+  };
+}
+
 /** Converts form values to notice fields, or throws yup's ValidationError. */
 export function parseNoticeFormValues(formValues, today) {
   const values = noticeSchema.validateSync(formValues, {

@@ -1,0 +1,12 @@
+import { listReminders } from '../database/reminders';
+import { isUpcoming } from '../domain/reminderSchedule';
+import { useActionContext } from './useActionContext';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+/** Returns the reminders whose fireAt is in the future, earliest first, including disabled ones. */
+export function useUpcomingReminders() {
+  const now = useActionContext().services.clock.getNow();
+  return useDatabaseQuery(listReminders).filter(reminder =>
+    isUpcoming(reminder, now),
+  );
+}
