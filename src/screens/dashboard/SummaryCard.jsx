@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import ActionButton from '../../components/ActionButton';
+import Card from '../../components/Card';
+import { ROUTES } from '../../constants/routes';
+import { useFeatureGate } from '../../hooks/useFeatureGate';
+import FigurePair from '../notices/FigurePair';
+import StatusChart from './StatusChart';
+
+const SummaryCard = ({ notice, totals }) => {
+  const navigation = useNavigation();
+  const { openGatedRoute } = useFeatureGate();
+  const noticeId = notice.id;
+
+  return (
+    <Card>
+      <FigurePair notice={notice} totals={totals} />
+      {totals.assetCount > 0 ? (
+        <StatusChart
+          countByStatus={totals.countByStatus}
+          onStatusPress={status =>
+            navigation.navigate(ROUTES.assetList, {
+              filters: { noticeId, status },
+            })
+          }
+        />
+      ) : (
+        <ActionButton
+          isCompact
+          variant="tinted"
+          icon="plus"
+          label="Add an asset to this notice"
+          onPress={() =>
+            openGatedRoute('addAsset', ROUTES.assetForm, {
+              defaults: { noticeId },
+            })
+          }
+        />
+      )}
+    </Card>
+  );
+};
+
+export default SummaryCard;

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import Banner from '../../components/Banner';
+import { ROUTES } from '../../constants/routes';
+import { formatCount } from '../../domain/text';
+
+const UnlinkedAssetsBanner = ({ assetCount }) => {
+  const navigation = useNavigation();
+
+  if (assetCount === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="link-off"
+      tone="primary"
+      title={`${formatCount(assetCount, 'asset is', 'assets are')} on no notice`}
+      message="Totals and PDFs count only linked assets."
+      actionLabel="Link"
+      onAction={() =>
+        navigation.navigate(ROUTES.assetList, {
+          filters: { noticeId: null },
+          startsSelecting: true,
+        })
+      }
+    />
+  );
+};
+
+export default UnlinkedAssetsBanner;

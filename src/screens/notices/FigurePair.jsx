@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import { FIGURES_LABEL } from '../../domain/labels';
+import { formatCents } from '../../domain/money';
+import { formatCount } from '../../domain/text';
+import { createStylesHook } from '../../hooks/useTheme';
+
+/** The two figures side by side. Nothing may compare them: the app does not judge an assessment. */
+const FigurePair = ({ notice, totals }) => {
+  const styles = useStyles();
+  const figures = [
+    {
+      label: 'Assessed value',
+      cents: notice.assessedValueCents,
+      detail:
+        notice.marketValueCents !== null &&
+        `Market value ${formatCents(notice.marketValueCents)}`,
+    },
+    { label: 'Your cost total', cents: totals.costCents },
+  ];
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.figures}>
+        {figures.map(({ label, cents, detail }) => (
+          <View key={label} accessible style={styles.figure}>
+            <AppText variant="overline" color="textSecondary">
+              {label}
+            </AppText>
+            <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+              {formatCents(cents)}
+            </AppText>
+            {detail && <AppText variant="caption">{detail}</AppText>}
+          </View>
+        ))}
+      </View>
+      <AppText variant="caption" color="textSecondary">
+        {FIGURES_LABEL}
+      </AppText>
+      {totals.missingCostCount > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {formatCount(totals.missingCostCount, 'asset has', 'assets have')} no
+          cost entered
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const DIVIDER_GAP = 10;
+
+const useStyles = createStylesHook(palette => ({
+  container: { overflow: 'hidden' },
+  // The negative margin clips the divider of each figure that starts a line.
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    marginBottom: 6,
+    marginLeft: -DIVIDER_GAP - 1,
+  },
+  figure: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    gap: 2,
+    paddingLeft: DIVIDER_GAP,
+    borderLeftWidth: 1,
+    borderLeftColor: palette.border,
+  },
+}));
+
+export default FigurePair;

@@ -1,0 +1,46 @@
+import RowContent from '../../components/RowContent';
+import RowGroup from '../../components/RowGroup';
+import SwitchRow from '../../components/SwitchRow';
+import { getNoticeTotals } from '../../database/assetTotals';
+import { countFlags } from '../../database/flags';
+import { formatCount } from '../../domain/text';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+
+const NextYearOptions = ({ form, sourceNotice }) => {
+  const { assetCount, countByStatus } = useDatabaseQuery(
+    getNoticeTotals,
+    sourceNotice.id,
+  );
+  const flagCount = useDatabaseQuery(countFlags, { noticeId: sourceNotice.id });
+  const { includeDisposed, includeFlags } = form.values;
+  const disposedCount = countByStatus.disposed_ghost ?? 0;
+  const copyCount = includeDisposed ? assetCount : assetCount - disposedCount;
+
+  return (
+    <RowGroup>
+      <RowContent
+        icon="content-copy"
+        title={`Saving copies ${formatCount(copyCount, 'asset')}`}
+        subtitle={`Your ${sourceNotice.taxYear} notice stays exactly as it is.`}
+      />
+      {disposedCount > 0 && (
+        <SwitchRow
+          title="Copy disposed/ghost assets"
+          subtitle={`${formatCount(disposedCount, 'asset')} you marked as gone`}
+          isOn={includeDisposed}
+          onChange={isOn => form.setValue('includeDisposed', isOn)}
+        />
+      )}
+      {flagCount > 0 && (
+        <SwitchRow
+          title="Copy flags"
+          subtitle="With the photos of flagged assets"
+          isOn={includeFlags}
+          onChange={isOn => form.setValue('includeFlags', isOn)}
+        />
+      )}
+    </RowGroup>
+  );
+};
+
+export default NextYearOptions;
