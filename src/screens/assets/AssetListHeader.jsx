@@ -1,0 +1,48 @@
+import IconButton from '../../components/IconButton';
+import SearchField from '../../components/SearchField';
+import TitleHeader from '../../components/layout/TitleHeader';
+import { formatCents } from '../../domain/money';
+import { formatCount, joinDetails } from '../../domain/text';
+import { FREE_ASSET_LIMIT } from '../../domain/tierLimits';
+import { useIsPaid } from '../../hooks/useActionContext';
+
+function formatSubtitle({ assetCount, costCents }, isPaid) {
+  const countText = formatCount(assetCount, 'asset');
+  if (isPaid) {
+    return joinDetails(countText, `${formatCents(costCents)} entered`);
+  }
+  return assetCount > FREE_ASSET_LIMIT
+    ? joinDetails(countText, `Free plan includes ${FREE_ASSET_LIMIT}`)
+    : `${assetCount} of ${FREE_ASSET_LIMIT} free assets`;
+}
+
+const AssetListHeader = ({
+  totals,
+  query,
+  hasBackButton,
+  onQueryChange,
+  onAdd,
+}) => {
+  const isPaid = useIsPaid();
+
+  return (
+    <TitleHeader
+      title="Assets"
+      subtitle={formatSubtitle(totals, isPaid)}
+      hasBackButton={hasBackButton}
+      action={
+        <IconButton isInverse icon="plus" label="Add asset" onPress={onAdd} />
+      }
+    >
+      {totals.assetCount > 0 && (
+        <SearchField
+          label="Search name, tag or location"
+          value={query}
+          onChange={onQueryChange}
+        />
+      )}
+    </TitleHeader>
+  );
+};
+
+export default AssetListHeader;

@@ -1,0 +1,81 @@
+import {
+  deleteAssets,
+  linkAssets,
+  setAssetStatuses,
+} from '../../actions/assets';
+import { countAssets } from '../../database/assetTotals';
+import { countFlags } from '../../database/flags';
+import { listPhotos } from '../../database/photos';
+import { ASSET_STATUS_LABELS } from '../../domain/labels';
+import { formatCount } from '../../domain/text';
+import { useActionContext } from '../../hooks/useActionContext';
+import { useActionRunner } from '../../hooks/useActionRunner';
+import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
+import { useFlagPrompts } from '../flags/useFlagPrompts';
+
+function describeDeletion(database, assetIds) {
+  const flagCount = countFlags(database, { assetIds });
+  const photoCount = listPhotos(database, assetIds).length;
+  const dependents = [
+    flagCount > 0 && formatCount(flagCount, 'flag'),
+    photoCount > 0 && formatCount(photoCount, 'photo'),
+  ].filter(Boolean);
+  return dependents.length > 0
+    ? `This also deletes ${dependents.join(' and ')}, and cannot be undone.`
+    : 'No flags or photos are affected. This cannot be undone.';
+}
+
+/** The changes to one or many assets, each with its questions and its toast. */
+export function useAssetActions(assetIds, { onChanged, onDeleted }) {
+  const context = useActionContext();
+  const { database } = context.services;
+  const runAction = useActionRunner();
+  const confirmAndDelete = useDeleteConfirmation();
+  const { offerStatusFlag, confirmFlagMove } = useFlagPrompts();
+  const subject =
+    assetIds.length === 1 ? 'Asset' : formatCount(assetIds.length, 'asset');
+
+  const changeStatus = async status => {
+    const message = `Marked as ${ASSET_STATUS_LABELS[status].toLowerCase()}`;
+    if (
+      await runAction(
+        () => setAssetStatuses(context, assetIds, status),
+        message,
+      )
+    ) {
+      onChanged?.();
+      await offerStatusFlag(assetIds, status);
+    }
+  };
+
+  const changeNotice = async noticeId => {
+    const message = `${subject} ${noticeId ? 'linked' : 'unlinked'}`;
+    if (
+      (await confirmFlagMove(assetIds, noticeId)) &&
+      (await runAction(() => linkAssets(context, assetIds, noticeId), message))
+    ) {
+      onChanged?.();
+    }
+  };
+
+  const requestDeletion = () => {
+    const canDispose =
+      countAssets(database, { assetIds, excludedStatus: 'disposed_ghost' }) > 0;
+    return confirmAndDelete({
+      title:
+        assetIds.length === 1 ? 'Delete this asset?' : `Delete ${subject}?`,
+      message: describeDeletion(database, assetIds),
+      successMessage: `${subject} deleted`,
+      alternative: canDispose && {
+        label: 'Mark as disposed instead',
+        onChoose: () => changeStatus('disposed_ghost'),
+      },
+      onDelete: () => {
+        deleteAssets(context, assetIds);
+        onDeleted();
+      },
+    });
+  };
+
+  return { changeStatus, changeNotice, requestDeletion };
+}
