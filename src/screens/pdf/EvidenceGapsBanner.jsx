@@ -1,0 +1,52 @@
+import Banner from '../../components/Banner';
+import {
+  countAssetsWithoutYear,
+  getNoticeTotals,
+} from '../../database/assetTotals';
+import { countFlags } from '../../database/flags';
+import { formatCount } from '../../domain/text';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+
+function describeAssetGap(assetCount, fieldName) {
+  return (
+    assetCount > 0 &&
+    `${formatCount(assetCount, 'asset has', 'assets have')} no ${fieldName}.`
+  );
+}
+
+/** Says what the PDF will hold and lack. Nothing here blocks the PDF. */
+const EvidenceGapsBanner = ({ noticeId, photos }) => {
+  const { assetCount, missingCostCount } = useDatabaseQuery(
+    getNoticeTotals,
+    noticeId,
+  );
+  const missingYearCount = useDatabaseQuery(countAssetsWithoutYear, noticeId);
+  const flagCount = useDatabaseQuery(countFlags, { noticeId });
+  const missingFileCount = photos.filter(photo => !photo.byteCount).length;
+  const title = `${formatCount(assetCount, 'asset')} and ${formatCount(flagCount, 'dispute point')}`;
+  const gaps = [
+    assetCount === 0 && 'No asset is linked to this notice.',
+    flagCount === 0 && 'Nothing is flagged yet.',
+    describeAssetGap(missingCostCount, 'cost'),
+    describeAssetGap(missingYearCount, 'year acquired'),
+    missingFileCount > 0 &&
+      `${formatCount(missingFileCount, 'photo is', 'photos are')} not on this phone.`,
+  ].filter(Boolean);
+
+  return gaps.length > 0 ? (
+    <Banner
+      icon="alert-outline"
+      title={title}
+      message={[...gaps, 'You can still create the PDF.'].join('\n')}
+    />
+  ) : (
+    <Banner
+      icon="check-circle-outline"
+      tone="success"
+      title={title}
+      message="Every asset has a cost and a year acquired."
+    />
+  );
+};
+
+export default EvidenceGapsBanner;
