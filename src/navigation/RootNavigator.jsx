@@ -1,0 +1,85 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
+import { DARK_PALETTE } from '../constants/palette';
+import { useAppStore, useSetting } from '../hooks/useActionContext';
+import { usePalette } from '../hooks/useTheme';
+import {
+  ONBOARDING_SCREENS,
+  PUSHED_SCREENS,
+  SHEETS,
+  SLIDE_UP_SCREENS,
+} from './screenGroups';
+import { renderScreenLayout } from './screenLayout';
+import { useExternalLinks } from './useExternalLinks';
+
+const Stack = createNativeStackNavigator();
+
+function buildNavigationTheme(palette) {
+  const baseTheme = palette === DARK_PALETTE ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: palette.background },
+  };
+}
+
+function renderScreens(componentsByRoute, options) {
+  return Object.entries(componentsByRoute).map(([name, component]) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component}
+      options={options}
+    />
+  ));
+}
+
+const RootNavigator = () => {
+  const palette = usePalette();
+  const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
+  const onboarded = useSetting('onboarded');
+  const isMotionReduced = useAppStore(state => state.isMotionReduced);
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useExternalLinks(navigationRef, isReady);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+        }}
+      >
+        {onboarded ? (
+          <>
+            {renderScreens(PUSHED_SCREENS)}
+            {renderScreens(SLIDE_UP_SCREENS, {
+              animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+              animationDuration: 280,
+            })}
+            {renderScreens(SHEETS, {
+              presentation: 'transparentModal',
+              animation: 'fade',
+              animationDuration: 180,
+            })}
+          </>
+        ) : (
+          renderScreens(ONBOARDING_SCREENS)
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;
