@@ -27,6 +27,17 @@ export function findActiveNotice(notices, today) {
   );
 }
 
+export function countTaxYears(notices) {
+  return new Set(notices.map(notice => notice.taxYear)).size;
+}
+
+/** Each tax year has its own copy of an asset, so with several the list starts on the active notice. */
+export function getInitialAssetFilters(notices, today) {
+  return countTaxYears(notices) > 1
+    ? { noticeId: findActiveNotice(notices, today).id }
+    : {};
+}
+
 /** A new asset is linked by default only when the choice is unambiguous. */
 export function getDefaultNoticeId(notices) {
   const candidates = notices.filter(notice => notice.status !== 'closed');

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-const SCROLL_MARGIN = 16;
+const SCROLL_MARGIN = 32;
 
 function createFieldFocus() {
   const containersByName = new Map();

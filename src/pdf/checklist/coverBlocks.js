@@ -1,5 +1,6 @@
 import { formatLongDate } from '../../domain/calendarDate';
 import { isPropertyTaxed } from '../../domain/stateReferences';
+import { splitParagraphs } from '../../domain/text';
 import { buildTextBlock, EMPTY_BLOCK, joinBlocks } from '../layout/blocks';
 import { escapeHtml } from '../layout/escapeHtml';
 import { buildSectionHeadingBlock } from '../layout/headings';
@@ -34,7 +35,7 @@ export function buildTaxabilityBlock(stateReference) {
 }
 
 function buildTopicBlock(title, text) {
-  const paragraphs = text.split('\n\n').map(paragraph => {
+  const paragraphs = splitParagraphs(text).map(paragraph => {
     const { html, height } = buildTextBlock(paragraph, 'stateText');
     return { html, height: height + PARAGRAPH_GAP_HEIGHT };
   });

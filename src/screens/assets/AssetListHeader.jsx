@@ -6,10 +6,16 @@ import { formatCount, joinDetails } from '../../domain/text';
 import { FREE_ASSET_LIMIT } from '../../domain/tierLimits';
 import { useIsPaid } from '../../hooks/useActionContext';
 
-function formatSubtitle({ assetCount, costCents }, isPaid) {
+function formatSubtitle({ assetCount, costCents, taxYearCount }, isPaid) {
   const countText = formatCount(assetCount, 'asset');
   if (isPaid) {
-    return joinDetails(countText, `${formatCents(costCents)} entered`);
+    // A total across tax years would count an asset once for each year.
+    return joinDetails(
+      countText,
+      taxYearCount > 1
+        ? formatCount(taxYearCount, 'tax year')
+        : `${formatCents(costCents)} entered`,
+    );
   }
   return assetCount > FREE_ASSET_LIMIT
     ? joinDetails(countText, `Free plan includes ${FREE_ASSET_LIMIT}`)

@@ -11,7 +11,12 @@ import { ROUTES } from '../../constants/routes';
 import { listAssets } from '../../database/assets';
 import { getAssetTotals } from '../../database/assetTotals';
 import { listNotices } from '../../database/notices';
+import {
+  countTaxYears,
+  getInitialAssetFilters,
+} from '../../domain/activeNotice';
 import { formatLinkedNoticeName } from '../../domain/noticeLabels';
+import { useToday } from '../../hooks/useActionContext';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFeatureGate } from '../../hooks/useFeatureGate';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -24,12 +29,15 @@ import { useAssetSelection } from './useAssetSelection';
 
 /** The Assets tab, and the screen that other screens open with params.filters. */
 const AssetListScreen = ({ navigation, route }) => {
-  const [filters, setFilters] = useState(route.params?.filters ?? {});
+  const today = useToday();
+  const notices = useDatabaseQuery(listNotices);
+  const [filters, setFilters] = useState(
+    () => route.params?.filters ?? getInitialAssetFilters(notices, today),
+  );
   const [sortKey, setSortKey] = useState('name');
   const selection = useAssetSelection(route.params?.startsSelecting);
   const listRef = useRef(null);
   const { openGatedRoute } = useFeatureGate();
-  const notices = useDatabaseQuery(listNotices);
   const totals = useDatabaseQuery(getAssetTotals);
   const { rows, loadMoreRows } = usePagedQuery(listAssets, {
     ...filters,
@@ -63,7 +71,7 @@ const AssetListScreen = ({ navigation, route }) => {
 
   const header = (
     <AssetListHeader
-      totals={totals}
+      totals={{ ...totals, taxYearCount: countTaxYears(notices) }}
       query={filters.query ?? ''}
       hasBackButton={route.name === ROUTES.assetList}
       onQueryChange={query => handleFiltersChange({ ...filters, query })}

@@ -70,6 +70,6 @@ export function describePlan({ entitlement, entitlementExpiresAt }) {
   }
   return {
     title: 'Free plan',
-    subtitle: `One notice and ${FREE_ASSET_LIMIT} assets. See what Pro adds.`,
+    subtitle: `One notice and ${FREE_ASSET_LIMIT} assets`,
   };
 }
