@@ -26,7 +26,7 @@ const SwitchRow = ({
       </Pressable>
       <View>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import AppText from '../AppText';
 import AppTextInput from '../AppTextInput';
 import FieldBox from './FieldBox';
@@ -18,6 +18,21 @@ const TextField = ({
 }) => {
   const [isFocused, setIsFocused] = useState(false);
   const error = form.getError(name);
+  const { scrollToField } = form;
+
+  // iOS does not scroll a multiline input clear of the keyboard by itself.
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    if (Keyboard.isVisible()) {
+      scrollToField(name);
+    }
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollToField(name),
+    );
+    return () => subscription.remove();
+  }, [isFocused, name, scrollToField]);
 
   const handleBlur = () => {
     setIsFocused(false);

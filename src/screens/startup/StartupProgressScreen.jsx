@@ -43,7 +43,8 @@ const StartupProgressScreen = () => {
         ))}
       </Svg>
       <ActivityIndicator
-        aria-label="Loading"
+        accessible
+        accessibilityLabel="Loading"
         color={palette.onPrimary}
         style={styles.spinner}
       />
