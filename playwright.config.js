@@ -1,7 +1,8 @@
 const { defineConfig } = require('@playwright/test');
 const { findChromium } = require('./dev/findChromium');
 
-const port = Number(process.env.PREVIEW_PORT ?? 5174);
+// Vite allows one dev server per project, so tests reuse a running `npm run dev`.
+const port = Number(process.env.PREVIEW_PORT ?? 5173);
 const baseURL = `http://localhost:${port}`;
 
 module.exports = defineConfig({
