@@ -7,6 +7,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { FONT_FAMILIES } from '../../constants/typography';
 import { toCalendarDate } from '../../domain/deadline';
 import DatePickerButton from './DatePickerButton';
 import { getPickerDate } from './getPickerDate';
@@ -92,8 +93,8 @@ const styles = StyleSheet.create({
   buttonRow: { flexDirection: 'row', justifyContent: 'space-between' },
   button: { justifyContent: 'center', minHeight: 44, paddingHorizontal: 16 },
   pressed: { opacity: 0.6 },
-  cancelText: { fontFamily: 'Inter-Regular', fontSize: 16 },
-  doneText: { fontFamily: 'Inter-SemiBold', fontSize: 16 },
+  cancelText: { fontFamily: FONT_FAMILIES.regular, fontSize: 16 },
+  doneText: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 16 },
 });
 
 export default IosDatePicker;
