@@ -6,7 +6,6 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
-    <meta name="color-scheme" content="light dark" />
     <link rel="icon" href="data:," />
     <title>AppealBinder</title>
   </head>
