@@ -25,6 +25,7 @@ const TextButton = ({ label, textStyle, onPress }) => (
   </Pressable>
 );
 
+/** Reports each tapped day at once, because the form can be saved while the calendar is open. */
 const IosDatePicker = ({
   label,
   value,
@@ -36,16 +37,27 @@ const IosDatePicker = ({
   children,
 }) => {
   const { width } = useWindowDimensions();
-  const [draftDate, setDraftDate] = useState(null);
-  const isOpen = draftDate !== null && !isSuspended;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [valueOnOpen, setValueOnOpen] = useState(null);
+  const isOpen = isExpanded && !isSuspended;
+  const displayedDate = value ?? defaultValue;
 
-  const handleOpen = () => setDraftDate(getPickerDate(value ?? defaultValue));
-  const handleClose = () => setDraftDate(null);
+  const handleOpen = () => {
+    setValueOnOpen(value);
+    setIsExpanded(true);
+  };
 
-  // iOS emits no event for the preselected day, so Done commits the draft.
+  const handleCancel = () => {
+    setIsExpanded(false);
+    if (value !== valueOnOpen) {
+      onChange(valueOnOpen);
+    }
+  };
+
+  // iOS emits no event for the preselected day, so Done reports it.
   const handleDone = () => {
-    handleClose();
-    onChange(toCalendarDate(draftDate));
+    setIsExpanded(false);
+    onChange(displayedDate);
   };
 
   return (
@@ -54,7 +66,7 @@ const IosDatePicker = ({
         label={label}
         valueText={valueText}
         isExpanded={isOpen}
-        onPress={isOpen ? handleClose : handleOpen}
+        onPress={isOpen ? () => setIsExpanded(false) : handleOpen}
       >
         {children}
       </DatePickerButton>
@@ -63,16 +75,16 @@ const IosDatePicker = ({
           <DateTimePicker
             mode="date"
             display={width >= MIN_CALENDAR_WINDOW_WIDTH ? 'inline' : 'spinner'}
-            value={draftDate}
+            value={getPickerDate(displayedDate)}
             accentColor={accentColor}
-            onValueChange={(event, date) => setDraftDate(date)}
+            onValueChange={(event, date) => onChange(toCalendarDate(date))}
             style={styles.picker}
           />
           <View style={styles.buttonRow}>
             <TextButton
               label="Cancel"
               textStyle={[styles.cancelText, { color: accentColor }]}
-              onPress={handleClose}
+              onPress={handleCancel}
             />
             <TextButton
               label="Done"
