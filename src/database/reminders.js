@@ -4,13 +4,17 @@ function toReminder(row) {
   return { ...row, enabled: row.enabled === 1 };
 }
 
-/** Changes only fireAt of an existing row, which so keeps its enabled value. */
+/**
+ * An existing row keeps its enabled value. systemId includes fireAt, so that
+ * syncReminders cancels the notification of a previous fireAt as obsolete.
+ */
 export function upsertReminder(database, { noticeId, kind, fireAt }) {
   database.execute(
     `INSERT INTO Reminder (id, noticeId, kind, fireAt, systemId)
      VALUES (?, ?, ?, ?, ?)
-     ON CONFLICT (noticeId, kind) DO UPDATE SET fireAt = excluded.fireAt`,
-    [createId(), noticeId, kind, fireAt, `${noticeId}:${kind}`],
+     ON CONFLICT (noticeId, kind)
+     DO UPDATE SET fireAt = excluded.fireAt, systemId = excluded.systemId`,
+    [createId(), noticeId, kind, fireAt, `${noticeId}:${kind}:${fireAt}`],
   );
 }
 
