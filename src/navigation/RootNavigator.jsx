@@ -9,6 +9,7 @@ import { useMemo, useState } from 'react';
 import { DARK_PALETTE } from '../constants/palette';
 import { useAppStore, useSetting } from '../hooks/useActionContext';
 import { usePalette } from '../hooks/useTheme';
+import { useLockOffDialog } from '../screens/lock/useLockOffDialog';
 import {
   ONBOARDING_SCREENS,
   PUSHED_SCREENS,
@@ -46,7 +47,8 @@ const RootNavigator = () => {
   const isMotionReduced = useAppStore(state => state.isMotionReduced);
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  useExternalLinks(navigationRef, isReady);
+  const { hasPendingLink } = useExternalLinks(navigationRef, isReady);
+  useLockOffDialog(isReady && !hasPendingLink);
 
   return (
     <NavigationContainer

@@ -60,4 +60,6 @@ export function useExternalLinks(navigationRef, isNavigationReady) {
     dismissDialog,
     navigationRef,
   ]);
+
+  return { hasPendingLink: pendingAction !== null };
 }

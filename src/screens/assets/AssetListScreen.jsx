@@ -99,11 +99,13 @@ const AssetListScreen = ({ navigation, route }) => {
     );
   }
 
+  const showsNoticeNames = notices.length > 1 && filters.noticeId === undefined;
+
   const renderAsset = ({ item: asset }) => (
     <AssetListRow
       {...asset}
       noticeName={
-        notices.length > 1
+        showsNoticeNames
           ? formatLinkedNoticeName(asset.noticeId, notices)
           : null
       }

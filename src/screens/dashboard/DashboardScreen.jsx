@@ -8,7 +8,7 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import FirstNoticePlaceholder from '../notices/FirstNoticePlaceholder';
 import NotificationBanner from '../settings/NotificationBanner';
 import ActiveNoticeCard from './ActiveNoticeCard';
-import DeviceBanners from './DeviceBanners';
+import WidgetBanner from './WidgetBanner';
 import FlagCountSection from './FlagCountSection';
 import OtherDeadlinesSection from './OtherDeadlinesSection';
 import SummaryCard from './SummaryCard';
@@ -33,7 +33,7 @@ const DashboardScreen = () => {
           <FirstNoticePlaceholder title="Start with your notice" />
         )}
         <NotificationBanner />
-        <DeviceBanners />
+        <WidgetBanner />
         {dashboard && (
           <>
             <UnlinkedAssetsBanner assetCount={dashboard.unlinkedAssetCount} />

@@ -10,7 +10,7 @@ import PhotoSourceStep from './PhotoSourceStep';
  * Edits params.photo, or picks a new one. With params.assetId it saves the
  * photo; without, its result is a draft for a form to save, or null to remove it.
  */
-const PhotoSheet = ({ route }) => {
+const PhotoSheet = ({ navigation, route }) => {
   const { assetId, assetStatus, photo: existingPhoto } = route.params;
   const context = useActionContext();
   const { showToast } = useFeedback();
@@ -26,6 +26,20 @@ const PhotoSheet = ({ route }) => {
     [context, pickedPhoto],
   );
 
+  const handlePick = photo => {
+    const isOpen = navigation
+      .getState()
+      .routes.some(({ key }) => key === route.key);
+    if (isOpen) {
+      setPickedPhoto({
+        ...photo,
+        purpose: getDefaultPhotoPurpose(assetStatus),
+      });
+    } else {
+      discardDraftPhotos(context, [photo]);
+    }
+  };
+
   const handleSubmit = photo => {
     if (assetId) {
       if (existingPhoto) {
@@ -39,16 +53,7 @@ const PhotoSheet = ({ route }) => {
   };
 
   if (!existingPhoto && !pickedPhoto) {
-    return (
-      <PhotoSourceStep
-        onPick={photo =>
-          setPickedPhoto({
-            ...photo,
-            purpose: getDefaultPhotoPurpose(assetStatus),
-          })
-        }
-      />
-    );
+    return <PhotoSourceStep onPick={handlePick} />;
   }
   return (
     <PhotoDetailsStep
