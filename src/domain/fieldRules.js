@@ -1,6 +1,7 @@
 import { string } from 'yup';
 import { parseCalendarDate } from './calendarDate';
 import { MAX_CENTS, formatCents, formatInteger, parseMoney } from './money';
+import { normalizeInput } from './normalizeInput';
 
 const INTEGER_PATTERN = /^(\d+|\d{1,3}(,\d{3})+)$/;
 
@@ -14,7 +15,7 @@ const MONEY_MESSAGES = {
 };
 
 function parseInteger(text) {
-  const integerText = text.normalize('NFKC').trim();
+  const integerText = normalizeInput(text);
   return INTEGER_PATTERN.test(integerText)
     ? Number(integerText.replaceAll(',', ''))
     : NaN;

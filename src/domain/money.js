@@ -1,3 +1,5 @@
+import { normalizeInput } from './normalizeInput';
+
 export const MAX_CENTS = 999999999999;
 
 const CURRENCY_PREFIX_PATTERN = /^(?:usd|us(?=\$))?\s*\$?\s*/i;
@@ -12,11 +14,7 @@ const US_AMOUNT_PATTERN = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
  * too_large.
  */
 export function parseMoney(text) {
-  // NFKC converts full-width digits and no-break spaces to ASCII.
-  const amountText = text
-    .normalize('NFKC')
-    .replace(/\s+/g, ' ')
-    .trim()
+  const amountText = normalizeInput(text)
     .replace(CURRENCY_PREFIX_PATTERN, '')
     .replace(CURRENCY_SUFFIX_PATTERN, '');
   if (NEGATIVE_PATTERN.test(amountText)) {

@@ -1,13 +1,19 @@
+import { normalizeInput } from './normalizeInput';
+
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 
 // Characters that Unicode decomposition leaves unchanged.
 const CHARACTER_REPLACEMENTS = {
   '‘': "'",
   '’': "'",
+  '′': "'",
   '“': '"',
   '”': '"',
+  '‐': '-',
   '–': '-',
   '—': '-',
+  '⁄': '/',
+  '×': 'x',
   đ: 'd',
   ł: 'l',
   ø: 'o',
@@ -20,9 +26,12 @@ const REPLACED_CHARACTER_PATTERN = new RegExp(
   'g',
 );
 
-/** Removes differences of case, accents, quotation marks and spacing. */
+/**
+ * Removes differences of case, accents, punctuation style and spacing. Two
+ * apostrophes, which a double prime decomposes to, count as an inch mark.
+ */
 export function foldText(text) {
-  return text
+  return normalizeInput(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(COMBINING_MARK_PATTERN, '')
@@ -30,8 +39,7 @@ export function foldText(text) {
       REPLACED_CHARACTER_PATTERN,
       character => CHARACTER_REPLACEMENTS[character],
     )
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replaceAll("''", '"');
 }
 
 /**
