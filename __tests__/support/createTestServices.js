@@ -47,3 +47,21 @@ export async function startWithoutScreens(services) {
   await startApp(context);
   return context;
 }
+
+/** options are those of createTestServices. The context has the stand-ins as context.services. */
+export async function createStartedContext(options) {
+  return startWithoutScreens(await createTestServices(options));
+}
+
+/** Ends the process, which rolls back an open transaction, and starts on the same storage. */
+export async function restartWithoutScreens(services) {
+  services.database.closeConnection();
+  const context = await startWithoutScreens(services);
+  await flushPromises();
+  return context;
+}
+
+/** Completes the work that an action starts without awaiting, such as syncDevice. */
+export function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
+}
