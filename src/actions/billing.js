@@ -32,6 +32,22 @@ async function applyStoreAnswer(context, { entitlement, expiresAt = null }) {
   }
 }
 
+/**
+ * Discards the answer when a paid one, such as a purchase, was applied during
+ * the request. Resolves to the entitlement of the answer.
+ */
+async function applyUnlessStale(context, request) {
+  const initialRevision = context.store.getState().entitlementRevision;
+  const answer = await readStoreAnswer(request);
+  const { settings, entitlementRevision } = context.store.getState();
+  const isStale =
+    entitlementRevision !== initialRevision && isPaid(settings.entitlement);
+  if (!isStale) {
+    await applyStoreAnswer(context, answer);
+  }
+  return answer.entitlement;
+}
+
 export function loadProducts({ services }) {
   return rejectAfterTimeout(services.billing.getProducts(), STORE_TIMEOUT_MS);
 }
@@ -47,18 +63,10 @@ export async function purchaseProduct(context, productId) {
 }
 
 /** Resolves to the entitlement that the store reports. */
-export async function restorePurchases(context) {
-  const answer = await readStoreAnswer(context.services.billing.restore());
-  await applyStoreAnswer(context, answer);
-  return answer.entitlement;
+export function restorePurchases(context) {
+  return applyUnlessStale(context, context.services.billing.restore());
 }
 
-/** Discards the answer when a newer one, such as a purchase, was applied during the request. */
-export async function refreshEntitlement(context) {
-  const { services, store } = context;
-  const { entitlementRevision } = store.getState();
-  const answer = await readStoreAnswer(services.billing.getEntitlement());
-  if (store.getState().entitlementRevision === entitlementRevision) {
-    await applyStoreAnswer(context, answer);
-  }
+export function refreshEntitlement(context) {
+  return applyUnlessStale(context, context.services.billing.getEntitlement());
 }
