@@ -7,16 +7,22 @@ function getExportDirectory(fileSystem) {
   return `${fileSystem.cacheDirectory}/exports`;
 }
 
+async function renderTemporaryPdf({ pdfRenderer, fileSystem }, html) {
+  const rendering = pdfRenderer.renderPdf(html);
+  try {
+    return await rejectAfterTimeout(rendering, RENDER_TIMEOUT_MS);
+  } catch (error) {
+    // The converter cannot be cancelled, and "Delete all data" would not find
+    // a file that it writes after the timeout.
+    Promise.allSettled([rendering.then(path => fileSystem.deletePath(path))]);
+    throw error;
+  }
+}
+
 /** Returns the absolute path of the PDF. */
-export async function writePdfFile(
-  { pdfRenderer, fileSystem },
-  html,
-  fileName,
-) {
-  const temporaryPath = await rejectAfterTimeout(
-    pdfRenderer.renderPdf(html),
-    RENDER_TIMEOUT_MS,
-  );
+export async function writePdfFile(services, html, fileName) {
+  const { fileSystem } = services;
+  const temporaryPath = await renderTemporaryPdf(services, html);
   const exportPath = `${getExportDirectory(fileSystem)}/${fileName}`;
   try {
     // iOS resolves even when it could not write the file.
