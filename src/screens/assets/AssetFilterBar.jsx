@@ -22,21 +22,7 @@ const AssetFilterBar = ({ filters, notices, onChange }) => (
       options={buildNoticeOptions(notices)}
       value={filters.noticeId}
       valueText={formatLinkedNoticeName(filters.noticeId, notices)}
-      onChange={noticeId => onChange({ ...filters, noticeId })}
-    />
-    <FilterChip
-      name="Category"
-      options={CATEGORY_OPTIONS}
-      value={filters.category}
-      valueText={CATEGORY_LABELS[filters.category]}
-      onChange={category => onChange({ ...filters, category })}
-    />
-    <FilterChip
-      name="Status"
-      options={ASSET_STATUS_OPTIONS}
-      value={filters.status}
-      valueText={ASSET_STATUS_LABELS[filters.status]}
-      onChange={status => onChange({ ...filters, status })}
+      onChange={noticeId => onChange({ noticeId })}
     />
     <Chip
       role="checkbox"
@@ -44,7 +30,21 @@ const AssetFilterBar = ({ filters, notices, onChange }) => (
       label="Flagged"
       aria-checked={Boolean(filters.isFlagged)}
       isSelected={filters.isFlagged}
-      onPress={() => onChange({ ...filters, isFlagged: !filters.isFlagged })}
+      onPress={() => onChange({ isFlagged: !filters.isFlagged })}
+    />
+    <FilterChip
+      name="Category"
+      options={CATEGORY_OPTIONS}
+      value={filters.category}
+      valueText={CATEGORY_LABELS[filters.category]}
+      onChange={category => onChange({ category })}
+    />
+    <FilterChip
+      name="Status"
+      options={ASSET_STATUS_OPTIONS}
+      value={filters.status}
+      valueText={ASSET_STATUS_LABELS[filters.status]}
+      onChange={status => onChange({ status })}
     />
   </ScrollView>
 );

@@ -8,13 +8,13 @@ import { useIsPaid } from '../../hooks/useActionContext';
 
 function formatSubtitle({ assetCount, costCents, taxYearCount }, isPaid) {
   const countText = formatCount(assetCount, 'asset');
+  if (isPaid && taxYearCount > 1) {
+    return joinDetails(countText, formatCount(taxYearCount, 'tax year'));
+  }
   if (isPaid) {
-    // A total across tax years would count an asset once for each year.
     return joinDetails(
       countText,
-      taxYearCount > 1
-        ? formatCount(taxYearCount, 'tax year')
-        : `${formatCents(costCents)} entered`,
+      costCents > 0 && `${formatCents(costCents)} entered`,
     );
   }
   return assetCount > FREE_ASSET_LIMIT

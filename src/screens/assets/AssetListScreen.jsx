@@ -11,12 +11,8 @@ import { ROUTES } from '../../constants/routes';
 import { listAssets } from '../../database/assets';
 import { getAssetTotals } from '../../database/assetTotals';
 import { listNotices } from '../../database/notices';
-import {
-  countTaxYears,
-  getInitialAssetFilters,
-} from '../../domain/activeNotice';
+import { countTaxYears } from '../../domain/activeNotice';
 import { formatLinkedNoticeName } from '../../domain/noticeLabels';
-import { useToday } from '../../hooks/useActionContext';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFeatureGate } from '../../hooks/useFeatureGate';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -25,14 +21,23 @@ import AssetListHeader from './AssetListHeader';
 import AssetListRow from './AssetListRow';
 import AssetListToolbar from './AssetListToolbar';
 import AssetSelectionBar from './AssetSelectionBar';
+import { useAssetFilters } from './useAssetFilters';
 import { useAssetSelection } from './useAssetSelection';
+
+// Every filter but noticeId.
+const CLEARED_FILTERS = {
+  query: '',
+  category: undefined,
+  status: undefined,
+  isFlagged: false,
+};
 
 /** The Assets tab, and the screen that other screens open with params.filters. */
 const AssetListScreen = ({ navigation, route }) => {
-  const today = useToday();
   const notices = useDatabaseQuery(listNotices);
-  const [filters, setFilters] = useState(
-    () => route.params?.filters ?? getInitialAssetFilters(notices, today),
+  const { filters, updateFilters } = useAssetFilters(
+    notices,
+    route.params?.filters,
   );
   const [sortKey, setSortKey] = useState('name');
   const selection = useAssetSelection(route.params?.startsSelecting);
@@ -44,25 +49,24 @@ const AssetListScreen = ({ navigation, route }) => {
     sortKey,
   });
 
-  const wasFilteredNoticeDeleted =
-    filters.noticeId && !notices.some(({ id }) => id === filters.noticeId);
-  if (wasFilteredNoticeDeleted) {
-    setFilters({ ...filters, noticeId: undefined });
-  }
+  const taxYearCount = countTaxYears(notices);
+  const showsAllNotices = filters.noticeId === undefined;
 
-  const handleFiltersChange = nextFilters => {
-    setFilters(nextFilters);
+  const handleFiltersChange = changes => {
+    updateFilters(changes);
     listRef.current.scrollToOffset({ offset: 0, animated: false });
-    // A bulk action must never reach an asset that the filters hide.
     if (selection.isSelecting) {
       selection.selectAssets([]);
     }
   };
 
-  const handleAdd = () =>
+  const handleAdd = () => {
+    // The list must show the new asset when the form closes.
+    updateFilters(CLEARED_FILTERS);
     openGatedRoute('addAsset', ROUTES.assetForm, {
       defaults: { noticeId: filters.noticeId },
     });
+  };
 
   const handleOpen = useCallback(
     assetId => navigation.navigate(ROUTES.assetDetail, { assetId }),
@@ -71,7 +75,7 @@ const AssetListScreen = ({ navigation, route }) => {
 
   const header = (
     <AssetListHeader
-      totals={{ ...totals, taxYearCount: countTaxYears(notices) }}
+      totals={{ ...totals, taxYearCount }}
       query={filters.query ?? ''}
       hasBackButton={route.name === ROUTES.assetList}
       onQueryChange={query => handleFiltersChange({ ...filters, query })}
@@ -99,13 +103,11 @@ const AssetListScreen = ({ navigation, route }) => {
     );
   }
 
-  const showsNoticeNames = notices.length > 1 && filters.noticeId === undefined;
-
   const renderAsset = ({ item: asset }) => (
     <AssetListRow
       {...asset}
       noticeName={
-        showsNoticeNames
+        showsAllNotices && notices.length > 1
           ? formatLinkedNoticeName(asset.noticeId, notices)
           : null
       }
@@ -118,7 +120,7 @@ const AssetListScreen = ({ navigation, route }) => {
 
   const footer = selection.isSelecting && (
     <AssetSelectionBar
-      assetIds={[...selection.selectedIds]}
+      filters={{ ...filters, assetIds: [...selection.selectedIds] }}
       notices={notices}
       onDone={selection.stopSelecting}
     />
@@ -143,6 +145,7 @@ const AssetListScreen = ({ navigation, route }) => {
               filters={filters}
               sortKey={sortKey}
               selection={selection}
+              spansTaxYears={showsAllNotices && taxYearCount > 1}
               onSortKeyChange={setSortKey}
             />
           </>
@@ -151,7 +154,9 @@ const AssetListScreen = ({ navigation, route }) => {
           <NoMatchesPlaceholder
             message="No asset fits this search and these filters."
             clearLabel="Clear filters"
-            onClear={() => handleFiltersChange({})}
+            onClear={() =>
+              handleFiltersChange({ ...CLEARED_FILTERS, noticeId: undefined })
+            }
           />
         }
       />

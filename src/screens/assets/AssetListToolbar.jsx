@@ -7,6 +7,7 @@ import { getAssetTotals } from '../../database/assetTotals';
 import { formatCents } from '../../domain/money';
 import { formatCount, joinDetails } from '../../domain/text';
 import { useActionContext } from '../../hooks/useActionContext';
+import { useActionRunner } from '../../hooks/useActionRunner';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useOpenForResult } from '../../hooks/useRouteResult';
 
@@ -38,10 +39,19 @@ const SORT_OPTIONS = [
 ];
 
 /** The count and cost of the filtered list, with its Sort and Select buttons. */
-const AssetListToolbar = ({ filters, sortKey, selection, onSortKeyChange }) => {
+const AssetListToolbar = ({
+  filters,
+  sortKey,
+  selection,
+  spansTaxYears,
+  onSortKeyChange,
+}) => {
   const { database } = useActionContext().services;
+  const runAction = useActionRunner();
   const openForResult = useOpenForResult();
   const { assetCount, costCents } = useDatabaseQuery(getAssetTotals, filters);
+  // A total across tax years would count an asset once for each year.
+  const showsCost = costCents > 0 && !spansTaxYears;
   const sortTitle = SORT_OPTIONS.find(({ value }) => value === sortKey).title;
 
   const handleSort = async () => {
@@ -56,8 +66,10 @@ const AssetListToolbar = ({ filters, sortKey, selection, onSortKeyChange }) => {
   };
 
   const handleSelect = () =>
-    selection.selectAssets(
-      selection.isSelecting ? listAssetIds(database, filters) : [],
+    runAction(() =>
+      selection.selectAssets(
+        selection.isSelecting ? listAssetIds(database, filters) : [],
+      ),
     );
 
   return (
@@ -68,7 +80,10 @@ const AssetListToolbar = ({ filters, sortKey, selection, onSortKeyChange }) => {
         color="textSecondary"
         style={styles.totals}
       >
-        {joinDetails(formatCount(assetCount, 'asset'), formatCents(costCents))}
+        {joinDetails(
+          formatCount(assetCount, 'asset'),
+          showsCost && formatCents(costCents),
+        )}
       </AppText>
       <ActionButton
         isCompact

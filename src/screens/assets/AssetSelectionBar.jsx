@@ -4,13 +4,17 @@ import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import ButtonRow from '../../components/ButtonRow';
 import { ROUTES } from '../../constants/routes';
+import { listAssetIds } from '../../database/assets';
 import { formatInteger } from '../../domain/money';
 import { useBackPress } from '../../hooks/useBackPress';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useOpenForResult } from '../../hooks/useRouteResult';
 import { ASSET_STATUS_OPTIONS, buildNoticeOptions } from '../pickers/options';
 import { useAssetActions } from './useAssetActions';
 
-const AssetSelectionBar = ({ assetIds, notices, onDone }) => {
+/** filters has the list's filters and the selected assetIds, so an action never reaches an unlisted asset. */
+const AssetSelectionBar = ({ filters, notices, onDone }) => {
+  const assetIds = useDatabaseQuery(listAssetIds, filters);
   const openForResult = useOpenForResult();
   const { changeStatus, changeNotice, requestDeletion } = useAssetActions(
     assetIds,

@@ -37,6 +37,7 @@ const LocationSuggestions = ({ text, onSelect }) => {
       {suggestions.map(location => (
         <Chip
           key={location}
+          isOnCard
           icon="map-marker-outline"
           label={location}
           aria-label={`Use location ${location}`}

@@ -11,6 +11,7 @@ import { formatCount } from '../../domain/text';
 import { useActionContext } from '../../hooks/useActionContext';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useFlagPrompts } from '../flags/useFlagPrompts';
 
 function describeDeletion(database, assetIds) {
@@ -30,6 +31,7 @@ export function useAssetActions(assetIds, { onChanged, onDeleted }) {
   const context = useActionContext();
   const { database } = context.services;
   const runAction = useActionRunner();
+  const { showToast } = useFeedback();
   const confirmAndDelete = useDeleteConfirmation();
   const { offerStatusFlag, confirmFlagMove } = useFlagPrompts();
   const subject =
@@ -48,17 +50,16 @@ export function useAssetActions(assetIds, { onChanged, onDeleted }) {
     }
   };
 
-  const changeNotice = async noticeId => {
-    const message = `${subject} ${noticeId ? 'linked' : 'unlinked'}`;
-    if (
-      (await confirmFlagMove(assetIds, noticeId)) &&
-      (await runAction(() => linkAssets(context, assetIds, noticeId), message))
-    ) {
-      onChanged?.();
-    }
-  };
+  const changeNotice = noticeId =>
+    runAction(async () => {
+      if (await confirmFlagMove(assetIds, noticeId)) {
+        linkAssets(context, assetIds, noticeId);
+        showToast(`${subject} ${noticeId ? 'linked' : 'unlinked'}`);
+        onChanged?.();
+      }
+    });
 
-  const requestDeletion = () => {
+  const confirmDeletion = () => {
     const canDispose =
       countAssets(database, { assetIds, excludedStatus: 'disposed_ghost' }) > 0;
     return confirmAndDelete({
@@ -76,6 +77,8 @@ export function useAssetActions(assetIds, { onChanged, onDeleted }) {
       },
     });
   };
+
+  const requestDeletion = () => runAction(confirmDeletion);
 
   return { changeStatus, changeNotice, requestDeletion };
 }
