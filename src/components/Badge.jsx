@@ -10,7 +10,12 @@ const Badge = ({ label, icon, tone = 'primary' }) => {
   return (
     <View style={[styles.badge, { backgroundColor: palette[`${tone}Tint`] }]}>
       {icon && <Icon name={icon} size={14} color={`${tone}Text`} />}
-      <AppText variant="badge" color={`${tone}Text`} style={styles.label}>
+      <AppText
+        variant="badge"
+        color={`${tone}Text`}
+        numberOfLines={2}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

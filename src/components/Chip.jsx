@@ -8,6 +8,7 @@ const Chip = ({
   label,
   icon,
   hasMenu = false,
+  isOnCard = false,
   isSelected = false,
   ...targetProps
 }) => {
@@ -17,7 +18,11 @@ const Chip = ({
   return (
     <TouchTarget
       aria-label={label}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        isOnCard && styles.onCard,
+        isSelected && styles.selected,
+      ]}
       {...targetProps}
     >
       {icon && (
@@ -52,6 +57,7 @@ const useStyles = createStylesHook(palette => ({
     borderRadius: RADII.control,
     backgroundColor: palette.surface,
   },
+  onCard: { backgroundColor: palette.surfaceMuted },
   selected: { borderColor: palette.primary, backgroundColor: palette.primary },
   label: { flexShrink: 1 },
 }));

@@ -8,6 +8,7 @@ const GroupHeading = ({ title, detail, isMinor = false }) => (
       role="heading"
       variant={isMinor ? 'overline' : 'heading'}
       color={isMinor ? 'textSecondary' : 'text'}
+      numberOfLines={2}
       style={styles.title}
     >
       {title}

@@ -37,7 +37,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: 12,
     rowGap: 2,
     minHeight: MIN_TARGET_SIZE,
@@ -46,8 +45,10 @@ const styles = StyleSheet.create({
   value: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: 2,
     maxWidth: '100%',
+    marginLeft: 'auto',
   },
   wrapping: { flexWrap: 'wrap', columnGap: 8 },
   valueText: { flexShrink: 1, maxWidth: '100%' },

@@ -19,11 +19,7 @@ const LinkRow = ({
     onPress={onPress}
   >
     <RowContent icon={icon} tone={tone} title={title} subtitle={subtitle}>
-      {Boolean(value) && (
-        <AppText variant="bodyMedium" color="textSecondary">
-          {value}
-        </AppText>
-      )}
+      {Boolean(value) && <AppText variant="bodyStrong">{value}</AppText>}
       {isPaidFeature && <ProBadge />}
       {tone !== 'danger' && <Icon name="chevron-right" />}
     </RowContent>

@@ -11,6 +11,7 @@ export function useDeleteConfirmation() {
 
   return async function confirmAndDelete({
     title,
+    subtitle,
     message,
     successMessage,
     alternative,
@@ -28,6 +29,7 @@ export function useDeleteConfirmation() {
       icon: 'trash-can-outline',
       tone: 'danger',
       title,
+      subtitle,
       message,
       choices,
     });

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { createId } from '../utils/createId';
+import { useCloseScreen } from './useCloseScreen';
 
 // Route params must be serializable, so they carry only a key to this map.
 const resolversByRequestId = new Map();
@@ -25,7 +26,7 @@ export function useOpenForResult() {
 
 /** Returns closeWithResult(result), for a route that openForResult opens. */
 export function useCloseWithResult() {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const requestId = useRoute().params?.requestId;
   const resultRef = useRef();
 
@@ -38,10 +39,7 @@ export function useCloseWithResult() {
   );
 
   return function closeWithResult(result) {
-    // A second tap must not close the screen below this one.
-    if (navigation.isFocused()) {
-      resultRef.current = result;
-      navigation.goBack();
-    }
+    resultRef.current = result;
+    closeScreen();
   };
 }

@@ -45,13 +45,17 @@ export function useExternalLinks(navigationRef, isNavigationReady) {
 
   useEffect(() => {
     if (!pendingAction || !isNavigationReady || isHidden) {
-      return;
+      return undefined;
     }
-    setPendingAction(null);
-    if (onboarded) {
-      dismissDialog();
-      navigationRef.dispatch(pendingAction);
-    }
+    dismissDialog();
+    // The timer lets a form that awaited the dialog close itself first.
+    const timer = setTimeout(() => {
+      setPendingAction(null);
+      if (onboarded) {
+        navigationRef.dispatch(pendingAction);
+      }
+    });
+    return () => clearTimeout(timer);
   }, [
     pendingAction,
     isNavigationReady,

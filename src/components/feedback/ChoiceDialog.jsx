@@ -12,6 +12,7 @@ const ChoiceDialog = ({
   icon,
   tone,
   title,
+  subtitle,
   message,
   choices = [],
   cancelLabel = 'Cancel',
@@ -40,6 +41,11 @@ const ChoiceDialog = ({
               <AppText role="heading" variant="title" style={styles.text}>
                 {title}
               </AppText>
+              {subtitle && (
+                <AppText variant="bodyMedium" style={styles.text}>
+                  {subtitle}
+                </AppText>
+              )}
               <AppText color="textSecondary" style={styles.text}>
                 {message}
               </AppText>

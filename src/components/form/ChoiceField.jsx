@@ -8,6 +8,7 @@ const ChoiceField = ({ form, name, label, labelsByValue }) => (
       {Object.entries(labelsByValue).map(([value, optionLabel]) => (
         <Chip
           key={value}
+          isOnCard
           role="radio"
           label={optionLabel}
           aria-checked={value === form.values[name]}

@@ -1,19 +1,21 @@
 import { Children } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-const MIN_FIELD_WIDTH = 148;
+const DEFAULT_MIN_WIDTHS = [148, 148];
 
-/** Puts fields side by side, and stacks them on a narrow phone or with large text. */
-const FieldRow = ({ children }) => {
-  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+/** Puts two fields side by side, and stacks them on a narrow phone or with large text. */
+const FieldRow = ({ minWidths = DEFAULT_MIN_WIDTHS, children }) => {
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.row}>
-      {Children.map(
-        children,
-        child =>
-          child && <View style={[styles.cell, { flexBasis }]}>{child}</View>,
-      )}
+      {Children.map(children, (child, index) => (
+        <View
+          style={[styles.cell, { flexBasis: minWidths[index] * fontScale }]}
+        >
+          {child}
+        </View>
+      ))}
     </View>
   );
 };

@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import IconButton from '../IconButton';
 
 /** isModal shows Close, for a screen that slides up. */
 const BackButton = ({ isModal = false }) => {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
 
   return (
     <IconButton
       isInverse
       icon={isModal ? 'close' : 'chevron-left'}
       label={isModal ? 'Close' : 'Back'}
-      onPress={() => navigation.goBack()}
+      onPress={closeScreen}
     />
   );
 };

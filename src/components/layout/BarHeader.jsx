@@ -7,6 +7,7 @@ import GradientHeader from './GradientHeader';
 /** The header with a centered title, for details and forms. */
 const BarHeader = ({
   title,
+  subtitle,
   action,
   isModal = false,
   isOverlapped = false,
@@ -14,14 +15,26 @@ const BarHeader = ({
   <GradientHeader isOverlapped={isOverlapped}>
     <View style={styles.row}>
       <BackButton isModal={isModal} />
-      <AppText
-        role="heading"
-        variant="heading"
-        color="onPrimary"
-        style={styles.title}
-      >
-        {title}
-      </AppText>
+      <View style={styles.text}>
+        <AppText
+          role="heading"
+          variant="heading"
+          color="onPrimary"
+          style={styles.centered}
+        >
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText
+            variant="caption"
+            color="onPrimaryMuted"
+            numberOfLines={1}
+            style={styles.centered}
+          >
+            {subtitle}
+          </AppText>
+        )}
+      </View>
       <View style={styles.action}>{action}</View>
     </View>
   </GradientHeader>
@@ -29,7 +42,8 @@ const BarHeader = ({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flex: 1, textAlign: 'center' },
+  text: { flex: 1 },
+  centered: { textAlign: 'center' },
   action: { minWidth: MIN_TARGET_SIZE },
 });
 

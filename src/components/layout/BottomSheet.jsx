@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_STYLE, PAGE_MARGIN, RADII } from '../../constants/layout';
 import { useAppStore } from '../../hooks/useActionContext';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { createStylesHook } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
@@ -32,7 +32,7 @@ const BottomSheet = ({
   children,
 }) => {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const handleDismiss = useCloseScreen();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useAppStore(state => state.isMotionReduced);
   const [offset] = useState(
@@ -40,8 +40,6 @@ const BottomSheet = ({
   );
 
   useEffect(() => resetOffset(offset), [offset]);
-
-  const handleDismiss = () => navigation.goBack();
 
   const dragGesture = Gesture.Pan()
     .withTestId('sheet-drag')
@@ -134,7 +132,10 @@ const useStyles = createStylesHook(palette => ({
     alignItems: 'center',
     paddingLeft: PAGE_MARGIN,
     paddingRight: 6,
-    paddingVertical: 6,
+    paddingTop: 6,
+    paddingBottom: 10,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.border,
   },
   headerText: { flex: 1 },
 }));

@@ -20,6 +20,7 @@ const ScrollContent = ({ ref, overlapsHeader = false, children }) => {
   return (
     <ScrollView
       ref={ref}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottomInset }}
     >

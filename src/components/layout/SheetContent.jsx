@@ -5,6 +5,7 @@ import { PAGE_MARGIN } from '../../constants/layout';
 const SheetContent = ({ ref, children }) => (
   <ScrollView
     ref={ref}
+    tabIndex={0}
     alwaysBounceVertical={false}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.content}
@@ -14,7 +15,7 @@ const SheetContent = ({ ref, children }) => (
 );
 
 const styles = StyleSheet.create({
-  content: { gap: 14, padding: PAGE_MARGIN, paddingTop: 6 },
+  content: { gap: 14, padding: PAGE_MARGIN, paddingTop: 12 },
 });
 
 export default SheetContent;
