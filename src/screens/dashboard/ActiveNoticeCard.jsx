@@ -38,6 +38,7 @@ const ActiveNoticeCard = ({ notice }) => {
   const today = useToday();
   const { openGatedRoute } = useFeatureGate();
   const [headline, secondDateLine] = listDateLines(notice, today);
+  const [nextEvent] = describeHearingEvents(notice, today);
   const params = { noticeId: notice.id };
 
   return (
@@ -55,7 +56,12 @@ const ActiveNoticeCard = ({ notice }) => {
             </AppText>
             <Icon name="chevron-right" size={20} />
           </View>
-          <AppText variant="title">{headline}</AppText>
+          <AppText
+            variant="title"
+            color={nextEvent?.tone === 'danger' ? 'dangerText' : 'text'}
+          >
+            {headline}
+          </AppText>
           {secondDateLine && (
             <AppText variant="captionStrong">{secondDateLine}</AppText>
           )}

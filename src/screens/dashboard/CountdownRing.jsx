@@ -9,6 +9,13 @@ const RADIUS = 45.5;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const RING_SHAPE = { cx: 50, cy: 50, r: RADIUS, strokeWidth: 9, fill: 'none' };
 
+function getTrackToken(daysLeft, tone) {
+  if (daysLeft === 0) {
+    return 'dangerText';
+  }
+  return daysLeft > 0 || tone === 'neutral' ? 'border' : `${tone}Tint`;
+}
+
 /** countdown is the result of getCountdown. */
 const CountdownRing = ({ countdown: { label, icon, tone, daysLeft } }) => {
   const palette = usePalette();
@@ -32,7 +39,7 @@ const CountdownRing = ({ countdown: { label, icon, tone, daysLeft } }) => {
       >
         <Circle
           {...RING_SHAPE}
-          stroke={isCounting ? palette.border : palette[`${tone}Tint`]}
+          stroke={palette[getTrackToken(daysLeft, tone)]}
         />
         {isCounting && (
           <Circle

@@ -12,7 +12,6 @@ const UnlinkedAssetsBanner = ({ assetCount }) => {
   return (
     <Banner
       icon="link-off"
-      tone="primary"
       title={`${formatCount(assetCount, 'asset is', 'assets are')} on no notice`}
       message="Totals and PDFs count only linked assets."
       actionLabel="Link"

@@ -7,7 +7,10 @@ import ListContent from '../../components/layout/ListContent';
 import ScreenFrame from '../../components/layout/ScreenFrame';
 import { ROUTES } from '../../constants/routes';
 import { listFlags } from '../../database/flags';
+import { getNotice } from '../../database/notices';
 import { FLAG_TYPE_LABELS } from '../../domain/labels';
+import { formatNoticeName } from '../../domain/noticeLabels';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import FlagRow from './FlagRow';
 
@@ -20,6 +23,7 @@ const renderFlag = ({ item }) => (
 /** route.params are the filters of listFlags. */
 const FlagListScreen = ({ navigation, route }) => {
   const { noticeId, assetIds, type } = route.params;
+  const notice = useDatabaseQuery(getNotice, noticeId);
   const { rows, loadMoreRows } = usePagedQuery(listFlags, route.params);
 
   const footer = (
@@ -38,7 +42,12 @@ const FlagListScreen = ({ navigation, route }) => {
 
   return (
     <ScreenFrame
-      header={<BarHeader title={FLAG_TYPE_LABELS[type] ?? 'Dispute points'} />}
+      header={
+        <BarHeader
+          title={FLAG_TYPE_LABELS[type] ?? 'Dispute points'}
+          subtitle={notice && formatNoticeName(notice)}
+        />
+      }
       footer={footer}
     >
       <ListContent

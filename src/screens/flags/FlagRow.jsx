@@ -20,15 +20,16 @@ const FlagRow = ({ flag, showsAssetName = true }) => {
     >
       <IconTile {...FLAG_TYPE_APPEARANCE[flag.type]} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong">
-          {FLAG_TYPE_LABELS[flag.type]}
-          {showsAssetName && flag.assetName && (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-            >{` · ${flag.assetName}`}</AppText>
-          )}
-        </AppText>
+        <AppText variant="bodyStrong">{FLAG_TYPE_LABELS[flag.type]}</AppText>
+        {showsAssetName && flag.assetName && (
+          <AppText
+            variant="captionStrong"
+            color="textSecondary"
+            numberOfLines={2}
+          >
+            {flag.assetName}
+          </AppText>
+        )}
         <AppText variant="caption" color="textSecondary" numberOfLines={4}>
           {flag.description}
         </AppText>

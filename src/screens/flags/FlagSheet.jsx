@@ -1,7 +1,6 @@
 import { createFlag, deleteFlags, editFlag } from '../../actions/flags';
 import ActionButton from '../../components/ActionButton';
 import Banner from '../../components/Banner';
-import FieldRow from '../../components/form/FieldRow';
 import FormSheet from '../../components/form/FormSheet';
 import MoneyField from '../../components/form/MoneyField';
 import TextField from '../../components/form/TextField';
@@ -70,21 +69,19 @@ const FlagSheet = ({ route }) => {
         placeholder="What the board should know"
         multiline
       />
-      <FieldRow>
-        <MoneyField
-          form={form}
-          name="userFigure"
-          label="Your figure"
-          isOptional
-        />
-        {notice && <FlagAssetField form={form} />}
-      </FieldRow>
+      <MoneyField
+        form={form}
+        name="userFigure"
+        label="Your figure"
+        isOptional
+      />
+      {notice && <FlagAssetField form={form} />}
       {guidance && (
         <Banner
           icon="briefcase-outline"
           tone="neutral"
           title="People often bring"
-          message={`${guidance.evidenceItems.join('. ')}.`}
+          message={guidance.evidenceItems.map(item => `• ${item}`).join('\n')}
         />
       )}
       {flagId && (

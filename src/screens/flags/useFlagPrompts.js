@@ -22,11 +22,10 @@ const OFFER_MESSAGES = {
 export function useFlagPrompts() {
   const context = useActionContext();
   const { database } = context.services;
-  const { showDialog } = useFeedback();
+  const { showDialog, showToast } = useFeedback();
   const runAction = useActionRunner();
 
-  /** Offers the flag that goes with status to those of assetIds that lack it. */
-  const offerStatusFlag = async (assetIds, status) => {
+  const promptForStatusFlag = async (assetIds, status) => {
     const type = SUGGESTED_FLAGS[status]?.type;
     const flagCount = type
       ? listAssetsWithoutFlag(database, assetIds, type).length
@@ -48,12 +47,17 @@ export function useFlagPrompts() {
       cancelLabel: 'Not now',
     });
     if (choice) {
-      await runAction(
-        () => addSuggestedFlags(context, assetIds, status),
-        `${formatCount(flagCount, 'flag')} added`,
-      );
+      addSuggestedFlags(context, assetIds, status);
+      showToast(`${formatCount(flagCount, 'flag')} added`);
     }
   };
+
+  /**
+   * Offers the flag that goes with status to those of assetIds that lack it.
+   * It never rejects, because the assets are already saved.
+   */
+  const offerStatusFlag = (assetIds, status) =>
+    runAction(() => promptForStatusFlag(assetIds, status));
 
   /** Resolves to whether assetIds may be linked to noticeId, asking when flags would leave a notice. */
   const confirmFlagMove = async (assetIds, noticeId) => {

@@ -8,6 +8,8 @@ import {
   getInventoryProgress,
   listInventoryAssets,
 } from '../../database/inventory';
+import { getNotice } from '../../database/notices';
+import { formatNoticeName } from '../../domain/noticeLabels';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import InventoryPlaceholder from './InventoryPlaceholder';
@@ -22,6 +24,7 @@ const InventoryCheckScreen = ({ route }) => {
   const { noticeId } = route.params;
   const [filters, setFilters] = useState({ noticeId, isVerified: false });
   const progress = useDatabaseQuery(getInventoryProgress, noticeId);
+  const notice = useDatabaseQuery(getNotice, noticeId);
   const { rows, loadMoreRows } = usePagedQuery(listInventoryAssets, filters);
 
   const renderAsset = ({ item: asset, index }) => {
@@ -39,7 +42,14 @@ const InventoryCheckScreen = ({ route }) => {
   };
 
   return (
-    <ScreenFrame header={<BarHeader title="Inventory check" />}>
+    <ScreenFrame
+      header={
+        <BarHeader
+          title="Inventory check"
+          subtitle={notice && formatNoticeName(notice)}
+        />
+      }
+    >
       <ListContent
         data={rows}
         renderItem={renderAsset}

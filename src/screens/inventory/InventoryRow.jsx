@@ -11,7 +11,7 @@ import { useInventoryAnswers } from './useInventoryAnswers';
 
 /** Takes the asset's columns as separate props, so that memo skips a row whose values are unchanged. */
 const InventoryRow = asset => {
-  const { handlePresent, handleDisposed } = useInventoryAnswers(asset.id);
+  const { handlePresent, handleDisposed } = useInventoryAnswers(asset);
   const isDisposed = asset.status === 'disposed_ghost';
 
   const renderAnswer = ({ label, icon, isCurrent, onPress }) => {

@@ -16,31 +16,30 @@ const GHOST_FLAG_DIALOG = {
   cancelLabel: 'Keep flag',
 };
 
-export function useInventoryAnswers(assetId) {
+export function useInventoryAnswers({ id: assetId, name }) {
   const context = useActionContext();
   const navigation = useNavigation();
   const runAction = useActionRunner();
-  const { showDialog } = useFeedback();
+  const { showDialog, showToast } = useFeedback();
 
-  const handlePresent = async () => {
-    if (!(await runAction(() => markAssetPresent(context, assetId)))) {
-      return;
-    }
-    const ghostFlags = listFlags(context.services.database, {
-      assetIds: [assetId],
-      type: 'ghost_asset',
+  const handlePresent = () =>
+    runAction(async () => {
+      markAssetPresent(context, assetId);
+      const ghostFlags = listFlags(context.services.database, {
+        assetIds: [assetId],
+        type: 'ghost_asset',
+      });
+      if (
+        ghostFlags.length > 0 &&
+        (await showDialog({ ...GHOST_FLAG_DIALOG, subtitle: name }))
+      ) {
+        deleteFlags(
+          context,
+          ghostFlags.map(flag => flag.id),
+        );
+        showToast('Flag deleted');
+      }
     });
-    if (ghostFlags.length > 0 && (await showDialog(GHOST_FLAG_DIALOG))) {
-      await runAction(
-        () =>
-          deleteFlags(
-            context,
-            ghostFlags.map(flag => flag.id),
-          ),
-        'Flag deleted',
-      );
-    }
-  };
 
   const handleDisposed = async () => {
     if (await runAction(() => markAssetDisposed(context, assetId))) {

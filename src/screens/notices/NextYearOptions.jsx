@@ -25,6 +25,8 @@ const NextYearOptions = ({ form, sourceNotice }) => {
       />
       {disposedCount > 0 && (
         <SwitchRow
+          icon="ghost-outline"
+          tone="accent"
           title="Copy disposed/ghost assets"
           subtitle={`${formatCount(disposedCount, 'asset')} you marked as gone`}
           isOn={includeDisposed}
@@ -33,6 +35,7 @@ const NextYearOptions = ({ form, sourceNotice }) => {
       )}
       {flagCount > 0 && (
         <SwitchRow
+          icon="flag-outline"
           title="Copy flags"
           subtitle="With the photos of flagged assets"
           isOn={includeFlags}

@@ -13,6 +13,7 @@ import { getNotice } from '../../database/notices';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFeatureGate } from '../../hooks/useFeatureGate';
 import FlagSection from '../flags/FlagSection';
+import DeleteNoticeRow from './DeleteNoticeRow';
 import FigurePair from './FigurePair';
 import LinkedAssetSection from './LinkedAssetSection';
 import NoticeFactGroup from './NoticeFactGroup';
@@ -86,6 +87,7 @@ const NoticeDetailScreen = ({ navigation, route }) => {
           <NoticeStatusControl notice={notice} />
         </Card>
         <NoticeFactGroup notice={notice} />
+        <NoticeToolSection notice={notice} />
         <FlagSection filters={{ noticeId }} />
         <LinkedAssetSection
           noticeId={noticeId}
@@ -98,7 +100,7 @@ const NoticeDetailScreen = ({ navigation, route }) => {
             paragraphs={[notice.notes]}
           />
         )}
-        <NoticeToolSection notice={notice} />
+        <DeleteNoticeRow notice={notice} assetCount={totals.assetCount} />
       </ScrollContent>
     </ScreenFrame>
   );

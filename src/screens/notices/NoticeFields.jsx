@@ -17,7 +17,7 @@ const NoticeFields = ({ form }) => {
   return (
     <>
       <Card>
-        <FieldRow>
+        <FieldRow minWidths={[64, 172]}>
           <TextField
             form={form}
             name="taxYear"
@@ -29,9 +29,17 @@ const NoticeFields = ({ form }) => {
             form={form}
             name="assessedValue"
             label="Assessed value"
-            nextFieldName="fieldOffice"
+            nextFieldName="marketValue"
           />
         </FieldRow>
+        <MoneyField
+          form={form}
+          name="marketValue"
+          label="Market value"
+          isOptional
+          placeholder="If the notice prints one"
+          nextFieldName="fieldOffice"
+        />
         <TextField
           form={form}
           name="fieldOffice"
@@ -67,19 +75,13 @@ const NoticeFields = ({ form }) => {
         />
         <DateField form={form} name="appealDeadline" label="Appeal deadline" />
         <DeadlineHints
-          appealDeadline={appealDeadline}
+          appealDeadline={
+            form.getError('appealDeadline') ? null : appealDeadline
+          }
           stateReference={stateReference}
         />
       </Card>
       <Card>
-        <MoneyField
-          form={form}
-          name="marketValue"
-          label="Market value"
-          isOptional
-          placeholder="If the notice prints one"
-          nextFieldName="notes"
-        />
         <TextField
           form={form}
           name="notes"

@@ -6,13 +6,16 @@ import ScreenFrame from '../../components/layout/ScreenFrame';
 import TitleHeader from '../../components/layout/TitleHeader';
 import { ROUTES } from '../../constants/routes';
 import { listNoticesWithCounts } from '../../database/notices';
+import { sortNoticesForDisplay } from '../../domain/noticeOrder';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFeatureGate } from '../../hooks/useFeatureGate';
 import FirstNoticePlaceholder from './FirstNoticePlaceholder';
 import NoticeCard from './NoticeCard';
 
 const NoticeListScreen = ({ navigation }) => {
-  const notices = useDatabaseQuery(listNoticesWithCounts);
+  const notices = sortNoticesForDisplay(
+    useDatabaseQuery(listNoticesWithCounts),
+  );
   const { openGatedRoute } = useFeatureGate();
   const openCount = notices.filter(notice => notice.status === 'open').length;
 

@@ -86,6 +86,7 @@ const OnboardingIntroScreen = ({ navigation }) => {
     <GradientScreen footer={footer}>
       <ScrollView
         ref={pagerRef}
+        tabIndex={0}
         horizontal
         pagingEnabled
         bounces={false}

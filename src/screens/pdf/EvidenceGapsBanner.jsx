@@ -34,11 +34,7 @@ const EvidenceGapsBanner = ({ noticeId, photos }) => {
   ].filter(Boolean);
 
   return gaps.length > 0 ? (
-    <Banner
-      icon="alert-outline"
-      title={title}
-      message={[...gaps, 'You can still create the PDF.'].join('\n')}
-    />
+    <Banner icon="alert-outline" title={title} message={gaps.join('\n')} />
   ) : (
     <Banner
       icon="check-circle-outline"

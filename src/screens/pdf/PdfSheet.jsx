@@ -86,7 +86,7 @@ const PdfSheet = ({
             icon="storefront-outline"
             tone="warning"
             title="Add your business details"
-            subtitle="Boards ask for the owner's name"
+            subtitle="Your name and address print on the PDF"
             onPress={() => navigation.navigate(ROUTES.businessProfileSheet)}
           />
         )}

@@ -58,6 +58,7 @@ const useStyles = createStylesHook(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
+    maxHeight: 240,
     backgroundColor: palette.surfaceMuted,
   },
 }));

@@ -117,7 +117,7 @@ const ZoomablePhoto = ({ filePath, label, onSwipe }) => {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  photo: { flex: 1 },
+  photo: { flex: 1, justifyContent: 'center' },
 });
 
 export default ZoomablePhoto;

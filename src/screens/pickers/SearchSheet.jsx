@@ -25,7 +25,7 @@ const SearchSheet = ({
 );
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: PAGE_MARGIN, paddingBottom: 4 },
+  search: { paddingHorizontal: PAGE_MARGIN, paddingTop: 12, paddingBottom: 4 },
 });
 
 export default SearchSheet;

@@ -1,11 +1,22 @@
 import ChoiceRow from '../../components/ChoiceRow';
 import NoMatchesPlaceholder from '../../components/NoMatchesPlaceholder';
 import ListContent from '../../components/layout/ListContent';
-import { searchStateReferences } from '../../domain/stateReferences';
+import {
+  getStateReference,
+  searchStateReferences,
+} from '../../domain/stateReferences';
+
+/** Without a query, the selected state is first, where it is visible. */
+function listStates(query, selectedCode) {
+  const states = searchStateReferences(query);
+  return query === '' && selectedCode
+    ? [...new Set([getStateReference(selectedCode), ...states])]
+    : states;
+}
 
 const StateList = ({ query, selectedCode, onSelect, onClearQuery }) => (
   <ListContent
-    data={searchStateReferences(query)}
+    data={listStates(query, selectedCode)}
     keyExtractor={state => state.code}
     renderItem={({ item: { code, name } }) => (
       <ChoiceRow

@@ -15,7 +15,6 @@ const ReferenceSections = ({ reference }) => {
       {!isTaxed && (
         <Banner
           icon="information-outline"
-          tone="primary"
           title={`${reference.name} does not generally tax business personal property`}
           message={reference.taxabilityNote}
         />

@@ -8,6 +8,7 @@ import ListContent from '../../components/layout/ListContent';
 import ScreenFrame from '../../components/layout/ScreenFrame';
 import { ROUTES } from '../../constants/routes';
 import { listNotices } from '../../database/notices';
+import { sortNoticesForDisplay } from '../../domain/noticeOrder';
 import { useIsPaid, useToday } from '../../hooks/useActionContext';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useUpcomingReminders } from '../../hooks/useUpcomingReminders';
@@ -18,7 +19,7 @@ const ReminderListScreen = ({ navigation }) => {
   const isPaid = useIsPaid();
   const today = useToday();
   const reminders = useUpcomingReminders();
-  const groups = useDatabaseQuery(listNotices)
+  const groups = sortNoticesForDisplay(useDatabaseQuery(listNotices))
     .map(notice => ({
       notice,
       reminders: reminders.filter(({ noticeId }) => noticeId === notice.id),

@@ -1,0 +1,13 @@
+import { NOTICE_STATUS_LABELS } from './labels';
+
+const STATUSES = Object.keys(NOTICE_STATUS_LABELS);
+
+/** Sorts by newest tax year, then open before filed before closed, then nearest deadline. */
+export function sortNoticesForDisplay(notices) {
+  return [...notices].sort(
+    (first, second) =>
+      second.taxYear - first.taxYear ||
+      STATUSES.indexOf(first.status) - STATUSES.indexOf(second.status) ||
+      Date.parse(first.appealDeadline) - Date.parse(second.appealDeadline),
+  );
+}
