@@ -12,25 +12,15 @@ function buildSearchConditions(query) {
     : terms.map(term => ['instr(searchText, ?) > 0', term]);
 }
 
-/**
- * Every filter is optional. A null noticeId selects the assets on no notice;
- * linkableNoticeId selects those together with the assets of that notice.
- */
-export function buildAssetFilterClause({
-  query = '',
-  assetIds,
+/** The conditions on columns that both Asset and AssetTotal have. */
+function buildGroupConditions({
   noticeId,
   linkableNoticeId,
   category,
   status,
   excludedStatus,
-  location,
-  isFlagged,
-  isVerified,
 }) {
-  return buildWhereClause([
-    ...buildSearchConditions(query),
-    assetIds && [`id ${IN_ID_LIST}`, JSON.stringify(assetIds)],
+  return [
     noticeId !== undefined && ['noticeId IS ?', noticeId],
     linkableNoticeId && [
       '(noticeId = ? OR noticeId IS NULL)',
@@ -39,9 +29,36 @@ export function buildAssetFilterClause({
     category && ['category = ?', category],
     status && ['status = ?', status],
     excludedStatus && ['status <> ?', excludedStatus],
+  ];
+}
+
+/** The conditions on columns that only Asset has. */
+function buildRowConditions({
+  query = '',
+  assetIds,
+  location,
+  isFlagged,
+  isVerified,
+}) {
+  return [
+    ...buildSearchConditions(query),
+    assetIds && [`id ${IN_ID_LIST}`, JSON.stringify(assetIds)],
     location && ['location = ? COLLATE NOCASE', location],
     isFlagged && ['id IN (SELECT assetId FROM DisputeFlag)'],
     isVerified === true && ['verifiedAt IS NOT NULL'],
     isVerified === false && ['verifiedAt IS NULL'],
-  ]);
+  ];
+}
+
+/**
+ * Every filter is optional. A null noticeId selects the assets on no notice;
+ * linkableNoticeId selects those together with the assets of that notice.
+ * Unless needsAssetRows is true, the clause is also valid for AssetTotal.
+ */
+export function buildAssetFilterClause(filters) {
+  const rowConditions = buildRowConditions(filters);
+  return {
+    ...buildWhereClause([...rowConditions, ...buildGroupConditions(filters)]),
+    needsAssetRows: rowConditions.some(Boolean),
+  };
 }

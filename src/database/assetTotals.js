@@ -1,30 +1,26 @@
 import { buildAssetFilterClause } from './assetFilters';
 
-export function countAssets(database, filters = {}) {
-  const where = buildAssetFilterClause(filters);
-  return database.execute(
-    `SELECT count(*) AS count FROM Asset ${where.sql}`,
-    where.params,
-  )[0].count;
-}
-
 /** Returns { assetCount, costCents } of the assets that match filters. */
 export function getAssetTotals(database, filters = {}) {
   const where = buildAssetFilterClause(filters);
-  return database.execute(
-    `SELECT count(*) AS assetCount, coalesce(sum(originalCostCents), 0) AS costCents
-     FROM Asset ${where.sql}`,
-    where.params,
-  )[0];
+  const select = where.needsAssetRows
+    ? `SELECT count(*) AS assetCount,
+         coalesce(sum(originalCostCents), 0) AS costCents FROM Asset`
+    : `SELECT coalesce(sum(assetCount), 0) AS assetCount,
+         coalesce(sum(costCents), 0) AS costCents FROM AssetTotal`;
+  return database.execute(`${select} ${where.sql}`, where.params)[0];
+}
+
+export function countAssets(database, filters = {}) {
+  return getAssetTotals(database, filters).assetCount;
 }
 
 /** Returns the figures that the Dashboard and the notice detail show. */
 export function getNoticeTotals(database, noticeId) {
   const rows = database.execute(
-    `SELECT status, count(*) AS assetCount,
-       count(*) - count(originalCostCents) AS missingCostCount,
-       coalesce(sum(originalCostCents), 0) AS costCents
-     FROM Asset WHERE noticeId = ? GROUP BY status`,
+    `SELECT status, sum(assetCount) AS assetCount,
+       sum(missingCostCount) AS missingCostCount, sum(costCents) AS costCents
+     FROM AssetTotal WHERE noticeId = ? AND assetCount > 0 GROUP BY status`,
     [noticeId],
   );
   const sumColumn = column =>

@@ -1,13 +1,18 @@
 import { runTransaction } from './runTransaction';
 import createTables from './schema/001-createTables';
 import addInventoryAndHearingFields from './schema/002-addInventoryAndHearingFields';
+import addAssetTotals from './schema/003-addAssetTotals';
 
 /**
  * MIGRATIONS[n] upgrades user_version n to n + 1. Each is an array of single
  * statements, because nitro-sqlite runs only the first statement of a string.
  * A released migration is never edited.
  */
-export const MIGRATIONS = [createTables, addInventoryAndHearingFields];
+export const MIGRATIONS = [
+  createTables,
+  addInventoryAndHearingFields,
+  addAssetTotals,
+];
 
 export class NewerSchemaError extends Error {}
 

@@ -39,7 +39,9 @@ export default [
   // The trailing originalCostCents lets cost totals read only the index.
   'CREATE INDEX AssetByName ON Asset (searchText, originalCostCents)',
   'CREATE INDEX AssetByNoticeAndName ON Asset (noticeId, searchText, originalCostCents)',
-  'CREATE INDEX AssetByNoticeAndStatus ON Asset (noticeId, status, originalCostCents)',
+  'CREATE INDEX AssetByNoticeAndLocation ON Asset (noticeId, location COLLATE NOCASE, searchText)',
+  // Ordered by rowid within a notice, so a scan reads the table sequentially.
+  'CREATE INDEX AssetByNotice ON Asset (noticeId)',
   'CREATE INDEX AssetByCost ON Asset (originalCostCents)',
   'CREATE INDEX AssetByYear ON Asset (acquisitionYear)',
   'CREATE INDEX AssetByLocation ON Asset (location COLLATE NOCASE)',
