@@ -57,3 +57,12 @@ export function buildPhoto({ id = 'photo-1', ...fields } = {}) {
     ...fields,
   };
 }
+
+/** One notice, one asset that is linked to it and one ghost flag on that asset. */
+export function buildFlaggedAssetRecords(assetFields) {
+  return {
+    notices: [buildNotice()],
+    assets: [buildAsset({ noticeId: 'notice-1', ...assetFields })],
+    flags: [buildFlag({ assetId: 'asset-1' })],
+  };
+}
