@@ -5,7 +5,7 @@ import { mergeSettingsInMemory, updateSettings } from './settings';
 
 const STORE_TIMEOUT_MS = 15000;
 
-async function readStoreAnswer(request) {
+export async function readStoreAnswer(request) {
   const answer = await rejectAfterTimeout(request, STORE_TIMEOUT_MS);
   if (!ENTITLEMENTS.includes(answer?.entitlement)) {
     throw new Error(
@@ -63,10 +63,10 @@ export async function purchaseProduct(context, productId) {
 }
 
 /** Resolves to the entitlement that the store reports. */
-export function restorePurchases(context) {
+export async function restorePurchases(context) {
   return applyUnlessStale(context, context.services.billing.restore());
 }
 
-export function refreshEntitlement(context) {
+export async function refreshEntitlement(context) {
   return applyUnlessStale(context, context.services.billing.getEntitlement());
 }

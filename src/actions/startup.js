@@ -5,6 +5,7 @@ import {
 } from '../database/migrations';
 import { listPendingFileDeletions } from '../database/pendingFileDeletions';
 import { DEFAULT_SETTINGS, getSettingsAfterDeletion } from '../domain/settings';
+import { readStoreAnswer } from './billing';
 import { refreshDeviceState } from './lifecycle';
 import { deleteExportedPdfs } from './pdfFiles';
 import { deleteAllPhotoFiles, deletePendingFiles } from './photoFiles';
@@ -81,9 +82,19 @@ export async function deleteAllData(context) {
 
 /** Keeps the records. The lost lockEnabled value may have been true, so the lock is set. */
 export async function resetUnreadableSettings(context) {
-  await context.services.settingsStorage.writeSettings({
-    ...DEFAULT_SETTINGS,
-    lockEnabled: true,
-  });
-  await startApp(context);
+  const { billing, settingsStorage } = context.services;
+  context.store.setState({ startupStatus: 'loading' });
+  // The store is asked first, because a start as free applies the lapse rules.
+  const { entitlement } = await readStoreAnswer(billing.getEntitlement()).catch(
+    () => DEFAULT_SETTINGS,
+  );
+  try {
+    await settingsStorage.writeSettings({
+      ...DEFAULT_SETTINGS,
+      entitlement,
+      lockEnabled: true,
+    });
+  } finally {
+    await startApp(context);
+  }
 }
