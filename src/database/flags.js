@@ -31,6 +31,17 @@ export function insertFlag(database, flag) {
   insertRow(database, FLAG_TABLE, flag);
 }
 
+/** Inserts flags in the given order, with one statement. */
+export function insertFlags(database, flags) {
+  const { columns } = FLAG_TABLE;
+  database.execute(
+    `INSERT INTO DisputeFlag (${columns.join(', ')})
+     SELECT ${columns.map(column => `value ->> '${column}'`).join(', ')}
+     FROM json_each(?)`,
+    [JSON.stringify(flags, columns)],
+  );
+}
+
 export function updateFlag(database, flagId, changes) {
   updateRow(database, FLAG_TABLE, flagId, changes);
 }
