@@ -12,7 +12,7 @@ async function renderPdf(html) {
     padding: 0,
     // eslint-disable-next-line no-restricted-syntax -- Paper is not themed.
     bgColor: '#FFFFFF',
-    shouldPrintBackgrounds: true,
+    // No shouldPrintBackgrounds: iOS applies it to WKWebView off the main thread.
   });
   return filePath;
 }
