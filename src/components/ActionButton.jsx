@@ -1,5 +1,6 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, RADII } from '../constants/layout';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { usePalette } from '../hooks/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -29,6 +30,9 @@ const ActionButton = ({
 }) => {
   const palette = usePalette();
   const { fill, color } = TOKENS_BY_VARIANT[variant];
+  // Compact buttons come in pairs, which fit a narrow phone only without icons.
+  const isIconOmitted = useIsNarrowWindow() && isCompact && variant !== 'plain';
+  const hasIcon = Boolean(icon) && !isIconOmitted;
 
   return (
     <TouchTarget
@@ -44,16 +48,26 @@ const ActionButton = ({
       ]}
       {...targetProps}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={palette[color]} />}
-      {!isBusy && icon && <Icon name={icon} size={20} color={color} />}
+      {isBusy && (
+        <ActivityIndicator
+          aria-hidden
+          color={palette[color]}
+          style={!hasIcon && StyleSheet.absoluteFill}
+        />
+      )}
+      {!isBusy && hasIcon && <Icon name={icon} size={20} color={color} />}
       <AppText
         variant={isCompact ? 'control' : 'heading'}
         color={color}
-        style={styles.label}
+        style={[styles.label, isBusy && !hasIcon && styles.hidden]}
       >
         {label}
       </AppText>
-      {isPaidFeature && <ProBadge />}
+      {isPaidFeature && (
+        <View style={isCompact && styles.proBadge}>
+          <ProBadge />
+        </View>
+      )}
     </TouchTarget>
   );
 };
@@ -71,6 +85,9 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   compact: { minHeight: MIN_TARGET_SIZE, gap: 6, paddingHorizontal: 12 },
+  // The hidden label keeps the button's width while it is busy.
+  hidden: { opacity: 0 },
+  proBadge: { position: 'absolute', top: -8, right: 0 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

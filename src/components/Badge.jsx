@@ -4,11 +4,17 @@ import { usePalette } from '../hooks/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-const Badge = ({ label, icon, tone = 'primary' }) => {
+const Badge = ({ label, icon, tone = 'primary', isSmall = false }) => {
   const palette = usePalette();
 
   return (
-    <View style={[styles.badge, { backgroundColor: palette[`${tone}Tint`] }]}>
+    <View
+      style={[
+        styles.badge,
+        isSmall && styles.small,
+        { backgroundColor: palette[`${tone}Tint`] },
+      ]}
+    >
       {icon && <Icon name={icon} size={14} color={`${tone}Text`} />}
       <AppText
         variant="badge"
@@ -32,6 +38,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: RADII.badge,
   },
+  small: { paddingHorizontal: 6, paddingVertical: 1 },
   label: { flexShrink: 1 },
 });
 

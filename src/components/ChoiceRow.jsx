@@ -24,7 +24,12 @@ const ChoiceRow = ({
       onPress={onPress}
       style={[styles.row, isSelected && styles.selected]}
     >
-      <RowContent title={title} subtitle={subtitle} {...contentProps}>
+      <RowContent
+        title={title}
+        subtitle={subtitle}
+        subtitleLineCount={3}
+        {...contentProps}
+      >
         <SelectionMark isSelected={isSelected} />
       </RowContent>
     </TouchTarget>

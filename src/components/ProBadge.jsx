@@ -3,6 +3,6 @@ import Badge from './Badge';
 
 /** Marks a paid action for a free user. */
 const ProBadge = () =>
-  useIsPaid() ? null : <Badge label="Pro" tone="warning" />;
+  useIsPaid() ? null : <Badge isSmall label="Pro" tone="warning" />;
 
 export default ProBadge;

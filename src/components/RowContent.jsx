@@ -3,7 +3,15 @@ import AppText from './AppText';
 import IconTile from './IconTile';
 
 /** The layout of a row: an icon tile or leading node, the text, then children. */
-const RowContent = ({ icon, tone, leading, title, subtitle, children }) => (
+const RowContent = ({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  subtitleLineCount,
+  children,
+}) => (
   <View style={styles.row}>
     {icon ? <IconTile icon={icon} tone={tone} /> : leading}
     <View style={styles.text}>
@@ -14,7 +22,11 @@ const RowContent = ({ icon, tone, leading, title, subtitle, children }) => (
         {title}
       </AppText>
       {Boolean(subtitle) && (
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={subtitleLineCount}
+        >
           {subtitle}
         </AppText>
       )}

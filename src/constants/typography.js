@@ -22,12 +22,9 @@ export const TEXT_VARIANTS = {
     lineHeight: 32,
     letterSpacing: -0.5,
   },
-  figure: {
-    fontFamily: bold,
-    fontSize: 22,
-    lineHeight: 28,
-    letterSpacing: -0.4,
-  },
+  // figure and amount have no lineHeight, with which adjustsFontSizeToFit can
+  // shrink text to its minimum on iOS.
+  figure: { fontFamily: bold, fontSize: 22, letterSpacing: -0.4 },
   title: {
     fontFamily: bold,
     fontSize: 19,
@@ -38,7 +35,6 @@ export const TEXT_VARIANTS = {
   amount: {
     fontFamily: semiBold,
     fontSize: 15,
-    lineHeight: 22,
     fontVariant: ['tabular-nums'],
   },
   // A lineHeight would misalign the text of a one-line TextInput on iOS.
@@ -50,6 +46,7 @@ export const TEXT_VARIANTS = {
   control: { fontFamily: semiBold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: semiBold, fontSize: 13, lineHeight: 18 },
+  footnote: { fontFamily: regular, fontSize: 11, lineHeight: 16 },
   badge: { fontFamily: semiBold, fontSize: 12, lineHeight: 16 },
   overline: {
     fontFamily: semiBold,

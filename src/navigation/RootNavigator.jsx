@@ -29,6 +29,21 @@ function buildNavigationTheme(palette) {
   };
 }
 
+/** Above a sheet, iOS would present a screen as a page sheet, which offsets its layout. */
+function buildScreenOptions(options) {
+  return ({ navigation, route }) => {
+    const { routes } = navigation.getState();
+    const routeIndex = routes.findIndex(({ key }) => key === route.key);
+    const isAboveSheet = routes.some(
+      ({ name }, index) => index < routeIndex && name in SHEETS,
+    );
+    return {
+      ...options,
+      presentation: isAboveSheet ? 'fullScreenModal' : 'card',
+    };
+  };
+}
+
 function renderScreens(componentsByRoute, options) {
   return Object.entries(componentsByRoute).map(([name, component]) => (
     <Stack.Screen
@@ -65,11 +80,16 @@ const RootNavigator = () => {
       >
         {onboarded ? (
           <>
-            {renderScreens(PUSHED_SCREENS)}
-            {renderScreens(SLIDE_UP_SCREENS, {
-              animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
-              animationDuration: 280,
-            })}
+            {renderScreens(PUSHED_SCREENS, buildScreenOptions())}
+            {renderScreens(
+              SLIDE_UP_SCREENS,
+              buildScreenOptions({
+                animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+                animationDuration: 280,
+                // iOS 26 would also go back on a swipe across a photo.
+                fullScreenGestureEnabled: false,
+              }),
+            )}
             {renderScreens(SHEETS, {
               presentation: 'transparentModal',
               animation: 'fade',

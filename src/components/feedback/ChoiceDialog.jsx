@@ -28,6 +28,7 @@ const ChoiceDialog = ({
         <View
           role="dialog"
           aria-modal
+          accessibilityViewIsModal
           aria-label={title}
           onAccessibilityEscape={() => onClose()}
           style={styles.dialog}

@@ -80,14 +80,18 @@ const BottomSheet = ({
             <View style={styles.handle} />
             <View style={styles.header}>
               <View style={styles.headerText}>
-                <AppText role="heading" variant="title">
+                <AppText
+                  role="heading"
+                  variant="title"
+                  maxFontSizeMultiplier={1.4}
+                >
                   {title}
                 </AppText>
                 {Boolean(subtitle) && (
                   <AppText
                     variant="caption"
                     color="textSecondary"
-                    numberOfLines={2}
+                    numberOfLines={1}
                   >
                     {subtitle}
                   </AppText>

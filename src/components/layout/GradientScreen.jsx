@@ -23,7 +23,13 @@ const GradientScreen = ({ footer, children }) => {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  footer: { ...COLUMN_STYLE, gap: 8, paddingHorizontal: 24, paddingBottom: 16 },
+  footer: {
+    ...COLUMN_STYLE,
+    gap: 8,
+    paddingHorizontal: 24,
+    paddingTop: 8,
+    paddingBottom: 16,
+  },
 });
 
 export default GradientScreen;

@@ -1,14 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { COLUMN_STYLE } from '../../constants/layout';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import AppText from '../AppText';
 import BinderIllustration from '../BinderIllustration';
 
-const MAX_ILLUSTRATION_SIZE = 260;
-
 /** The content of a GradientScreen. */
 const IllustratedMessage = ({ icon, title, message }) => {
-  const { height } = useSafeAreaFrame();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <ScrollView
@@ -16,11 +14,7 @@ const IllustratedMessage = ({ icon, title, message }) => {
       contentContainerStyle={styles.content}
     >
       <View style={styles.illustration}>
-        <BinderIllustration
-          isInverse
-          icon={icon}
-          size={Math.min(MAX_ILLUSTRATION_SIZE, height * 0.3)}
-        />
+        <BinderIllustration isInverse icon={icon} size={isNarrow ? 130 : 250} />
       </View>
       <AppText
         role="heading"

@@ -20,22 +20,26 @@ const AssetListRow = ({
     onLongPress={() => onToggle(asset.id)}
     style={styles.card}
   >
-    {isSelecting && <SelectionMark isSelected={isSelected} />}
-    <View style={styles.summary}>
-      <AssetSummary asset={asset} noticeName={noticeName} />
-    </View>
+    <AssetSummary
+      asset={asset}
+      noticeName={noticeName}
+      leading={
+        isSelecting && (
+          <View style={styles.mark}>
+            <SelectionMark isSelected={isSelected} />
+          </View>
+        )
+      }
+    />
   </Card>
 );
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
     paddingHorizontal: 14,
     paddingVertical: 12,
   },
-  summary: { flex: 1 },
+  mark: { padding: 10, alignSelf: 'flex-start' },
 });
 
 export default memo(AssetListRow);

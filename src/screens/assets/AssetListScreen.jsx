@@ -78,7 +78,7 @@ const AssetListScreen = ({ navigation, route }) => {
       totals={{ ...totals, taxYearCount }}
       query={filters.query ?? ''}
       hasBackButton={route.name === ROUTES.assetList}
-      onQueryChange={query => handleFiltersChange({ ...filters, query })}
+      onQueryChange={query => handleFiltersChange({ query })}
       onAdd={handleAdd}
     />
   );

@@ -75,7 +75,7 @@ const AssetListToolbar = ({
   return (
     <View style={styles.toolbar}>
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="captionStrong"
         color="textSecondary"
         style={styles.totals}
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     paddingLeft: 20,
     paddingRight: 12,
   },
-  totals: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  totals: { flexGrow: 1, flexBasis: '40%' },
   button: { gap: 2, paddingHorizontal: 8 },
 });
 

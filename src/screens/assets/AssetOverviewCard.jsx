@@ -127,7 +127,6 @@ const styles = StyleSheet.create({
   },
   identity: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: '42%',
     alignItems: 'flex-start',
     gap: 4,

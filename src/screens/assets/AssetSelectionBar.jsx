@@ -46,7 +46,11 @@ const AssetSelectionBar = ({ filters, notices, onDone }) => {
   return (
     <>
       <View style={styles.summary}>
-        <AppText aria-live="polite" variant="bodyStrong" style={styles.count}>
+        <AppText
+          accessibilityLiveRegion="polite"
+          variant="bodyStrong"
+          style={styles.count}
+        >
           {isEmpty
             ? 'Tap assets to select'
             : `${formatInteger(assetIds.length)} selected`}

@@ -7,10 +7,10 @@ import { formatCount, formatQuantity, joinDetails } from '../../domain/text';
 import AssetStatusBadge from './AssetStatusBadge';
 import AssetTile from './AssetTile';
 
-/** asset is a row of listAssets. */
-const AssetSummary = ({ asset, noticeName }) => (
+/** asset is a row of listAssets. leading replaces its tile. */
+const AssetSummary = ({ asset, noticeName, leading }) => (
   <View style={styles.row}>
-    <AssetTile asset={asset} />
+    {leading || <AssetTile asset={asset} />}
     <View style={styles.text}>
       <View style={styles.titleRow}>
         <AppText variant="heading" style={styles.name}>
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: 8,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  name: { flexGrow: 1, flexBasis: '50%' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
 });
 

@@ -25,7 +25,11 @@ function listDateLines(notice, today) {
   if (notice.status !== 'open') {
     return [`Marked as ${notice.status}`];
   }
-  const deadlineText = formatShortDate(notice.appealDeadline, today);
+  // A no-break space keeps the month and the day on one line.
+  const deadlineText = formatShortDate(notice.appealDeadline, today).replace(
+    ' ',
+    '\u00A0',
+  );
   return [
     notice.appealDeadline < today
       ? `Was due ${deadlineText}`
@@ -102,7 +106,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 16,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
+  text: { flexGrow: 1, flexBasis: 140, gap: 2 },
   yearRow: {
     flexDirection: 'row',
     alignItems: 'center',

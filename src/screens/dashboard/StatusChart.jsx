@@ -5,10 +5,12 @@ import { ASSET_STATUS_APPEARANCE } from '../../constants/appearance';
 import { ASSET_STATUS_LABELS } from '../../domain/labels';
 import { formatInteger } from '../../domain/money';
 import { formatCount } from '../../domain/text';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { usePalette } from '../../hooks/useTheme';
 
 const StatusChart = ({ countByStatus, onStatusPress }) => {
   const palette = usePalette();
+  const labelVariant = useIsNarrowWindow() ? 'footnote' : 'caption';
   const segments = Object.entries(ASSET_STATUS_LABELS).map(
     ([status, label]) => ({
       status,
@@ -47,7 +49,7 @@ const StatusChart = ({ countByStatus, onStatusPress }) => {
           >
             <View style={styles.legendLabel}>
               <View style={[styles.dot, { backgroundColor }]} />
-              <AppText variant="caption" color="textSecondary">
+              <AppText variant={labelVariant} color="textSecondary">
                 {label}
               </AppText>
             </View>
@@ -69,7 +71,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 8,
+    columnGap: 4,
     marginBottom: -4,
   },
   legendLabel: { flexDirection: 'row', alignItems: 'center', gap: 5 },

@@ -23,7 +23,7 @@ const InventoryProgressCard = ({
   return (
     <Card>
       <View style={styles.summary}>
-        <AppText aria-live="polite" variant="title">
+        <AppText accessibilityLiveRegion="polite" variant="title">
           {formatInteger(verifiedCount)} of {formatInteger(assetCount)} checked
         </AppText>
         {locations.length > 1 && (

@@ -8,6 +8,7 @@ import IllustratedMessage from '../../components/layout/IllustratedMessage';
 import { useActionContext, useAppStore } from '../../hooks/useActionContext';
 import { useBackPress } from '../../hooks/useBackPress';
 
+/** Until the app is locked, this is only a blank cover over the backgrounded app. */
 const LockScreen = () => {
   const context = useActionContext();
   const isLocked = useAppStore(state => state.isLocked);
@@ -49,19 +50,22 @@ const LockScreen = () => {
       <View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label="App lock"
         style={StyleSheet.absoluteFill}
       >
         <GradientScreen footer={footer}>
-          <IllustratedMessage
-            icon="lock-outline"
-            title="AppealBinder is locked"
-            message={
-              hasFailed
-                ? "That didn't unlock it. Try again with your face, fingerprint or phone passcode."
-                : 'Use your face, fingerprint or phone passcode to open your records.'
-            }
-          />
+          {isLocked && (
+            <IllustratedMessage
+              icon="lock-outline"
+              title="AppealBinder is locked"
+              message={
+                hasFailed
+                  ? "That didn't unlock it. Try again with your face, fingerprint or phone passcode."
+                  : 'Use your face, fingerprint or phone passcode to open your records.'
+              }
+            />
+          )}
         </GradientScreen>
       </View>
     </WindowOverlay>

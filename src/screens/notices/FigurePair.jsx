@@ -9,20 +9,14 @@ import { createStylesHook } from '../../hooks/useTheme';
 const FigurePair = ({ notice, totals }) => {
   const styles = useStyles();
   const figures = [
-    {
-      label: 'Assessed value',
-      cents: notice.assessedValueCents,
-      detail:
-        notice.marketValueCents !== null &&
-        `Market value ${formatCents(notice.marketValueCents)}`,
-    },
+    { label: 'Assessed value', cents: notice.assessedValueCents },
     { label: 'Your cost total', cents: totals.costCents },
   ];
 
   return (
     <View style={styles.container}>
       <View style={styles.figures}>
-        {figures.map(({ label, cents, detail }) => (
+        {figures.map(({ label, cents }) => (
           <View key={label} accessible style={styles.figure}>
             <AppText variant="overline" color="textSecondary">
               {label}
@@ -30,10 +24,14 @@ const FigurePair = ({ notice, totals }) => {
             <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
               {formatCents(cents)}
             </AppText>
-            {detail && <AppText variant="caption">{detail}</AppText>}
           </View>
         ))}
       </View>
+      {notice.marketValueCents !== null && (
+        <AppText variant="captionStrong">
+          Market value {formatCents(notice.marketValueCents)}
+        </AppText>
+      )}
       <AppText variant="caption" color="textSecondary">
         {FIGURES_LABEL}
       </AppText>
@@ -55,7 +53,8 @@ const useStyles = createStylesHook(palette => ({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 8,
+    columnGap: 8,
+    rowGap: 12,
     marginBottom: 6,
     marginLeft: -DIVIDER_GAP - 1,
   },

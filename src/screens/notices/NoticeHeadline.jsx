@@ -20,15 +20,20 @@ const NoticeHeadline = ({ notice, title }) => {
 
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {details !== '' && (
-          <AppText variant="caption" color="textSecondary">
-            {details}
-          </AppText>
-        )}
-      </View>
+      <AppText variant="bodyStrong" numberOfLines={3} style={styles.title}>
+        {title}
+      </AppText>
       <Badge label={countdown.label} tone={countdown.tone} />
+      {details !== '' && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={2}
+          style={styles.details}
+        >
+          {details}
+        </AppText>
+      )}
       {hearingEvents.length > 0 && (
         <View style={styles.events}>
           {hearingEvents.map(({ label, tone }) => (
@@ -49,11 +54,18 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    gap: 8,
+    alignItems: 'center',
+    columnGap: 8,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
-  events: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, width: '100%' },
+  details: { width: '100%' },
+  title: { flexGrow: 1, flexBasis: '55%' },
+  events: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginTop: 8,
+    width: '100%',
+  },
 });
 
 export default NoticeHeadline;

@@ -12,13 +12,13 @@ import { createStylesHook } from '../../hooks/useTheme';
 const INTRO_PAGES = [
   {
     icon: 'calendar-clock',
-    title: 'Your appeal record, all in one place',
+    title: 'Your appeal record,\nall in one place',
     message:
       'List your business assets, flag what you dispute on your assessment notice, and keep the deadline in sight.',
   },
   {
     icon: 'scale-balance',
-    title: 'It helps you prepare. It does not file.',
+    title: 'It helps you prepare.\nIt does not file.',
     message:
       'AppealBinder does not value assets, judge your assessment or give legal or tax advice. It is not affiliated with any government body or professional firm.',
   },

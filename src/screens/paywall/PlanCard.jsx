@@ -43,7 +43,7 @@ const useStyles = createStylesHook(palette => ({
     borderColor: palette.surface,
   },
   selected: { borderColor: palette.primaryText },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  text: { flexGrow: 1, flexBasis: '50%' },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import ProBadge from '../../components/ProBadge';
@@ -9,8 +9,15 @@ import { MAX_PHOTOS_PER_ASSET } from '../../domain/photos';
 import { createStylesHook } from '../../hooks/useTheme';
 import PhotoImage from './PhotoImage';
 
+const THREE_COLUMN_MIN_WIDTH = 380;
+
 const PhotoGrid = ({ photos, onPhotoPress, onAdd }) => {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const cellStyle = [
+    styles.cell,
+    { width: width < THREE_COLUMN_MIN_WIDTH * fontScale ? '50%' : '33.33%' },
+  ];
   const isFull = photos.length >= MAX_PHOTOS_PER_ASSET;
 
   return (
@@ -20,7 +27,7 @@ const PhotoGrid = ({ photos, onPhotoPress, onAdd }) => {
           key={id}
           aria-label={`Photo ${index + 1}, ${PHOTO_PURPOSE_LABELS[purpose]}`}
           onPress={() => onPhotoPress(index)}
-          style={styles.cell}
+          style={cellStyle}
         >
           <PhotoImage filePath={filePath} style={styles.tile} />
           <View style={styles.purpose}>
@@ -39,7 +46,7 @@ const PhotoGrid = ({ photos, onPhotoPress, onAdd }) => {
         <TouchTarget
           aria-label="Add photo"
           onPress={onAdd}
-          style={[styles.cell, photos.length === 0 && styles.onlyCell]}
+          style={[cellStyle, photos.length === 0 && styles.onlyCell]}
         >
           <View style={styles.addTile}>
             <Icon name="camera-plus-outline" size={26} color="primaryText" />
@@ -56,7 +63,7 @@ const PhotoGrid = ({ photos, onPhotoPress, onAdd }) => {
 
 const useStyles = createStylesHook(palette => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
-  cell: { width: '33.33%', minWidth: 108, padding: 4 },
+  cell: { padding: 4 },
   onlyCell: { width: '100%' },
   tile: { aspectRatio: 1, borderRadius: RADII.control },
   purpose: {
