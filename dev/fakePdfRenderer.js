@@ -5,15 +5,18 @@ export function createFakePdfRenderer({
   fileSystem,
   convertHtml = async () => EMPTY_PDF_BASE64,
 }) {
+  const temporaryDirectory = `${fileSystem.cacheDirectory}/converter`;
   const htmlDocuments = [];
 
   return {
     async renderPdf(html) {
       htmlDocuments.push(html);
-      const path = `${fileSystem.cacheDirectory}/document-${htmlDocuments.length}.pdf`;
+      const path = `${temporaryDirectory}/document-${htmlDocuments.length}.pdf`;
       fileSystem.writeFile(path, await convertHtml(html));
       return path;
     },
+
+    deleteTemporaryFiles: () => fileSystem.deletePath(temporaryDirectory),
 
     // Controls
     listRenderedHtml: () => [...htmlDocuments],

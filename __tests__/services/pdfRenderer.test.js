@@ -1,6 +1,9 @@
+import { readDir } from '@dr.pogodin/react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
+import { fileSystem } from '../../src/services/fileSystem';
 import { pdfRenderer } from '../../src/services/pdfRenderer';
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({ readDir: jest.fn() }));
 jest.mock('react-native-html-to-pdf', () => ({
   generatePDF: jest.fn(async ({ fileName }) => ({
     filePath: `/tmp/${fileName}.pdf`,
@@ -34,4 +37,18 @@ test('rejects when the conversion fails', async () => {
   generatePDF.mockRejectedValueOnce(new Error('PDF_WRITE_FAILED'));
 
   await expect(pdfRenderer.renderPdf(HTML)).rejects.toThrow('PDF_WRITE_FAILED');
+});
+
+test("deletes only the converter's temporary files", async () => {
+  readDir.mockResolvedValue(
+    ['document-1799452800000.pdf', 'other.pdf'].map(name => ({
+      name,
+      path: `/tmp/${name}`,
+    })),
+  );
+  const deletePath = jest.spyOn(fileSystem, 'deletePath').mockResolvedValue();
+
+  await pdfRenderer.deleteTemporaryFiles();
+
+  expect(deletePath.mock.calls).toEqual([['/tmp/document-1799452800000.pdf']]);
 });

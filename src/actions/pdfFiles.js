@@ -12,8 +12,7 @@ async function renderTemporaryPdf({ pdfRenderer, fileSystem }, html) {
   try {
     return await rejectAfterTimeout(rendering, RENDER_TIMEOUT_MS);
   } catch (error) {
-    // The converter cannot be cancelled, and "Delete all data" would not find
-    // a file that it writes after the timeout.
+    // The converter cannot be cancelled, so it may write a file after the timeout.
     Promise.allSettled([rendering.then(path => fileSystem.deletePath(path))]);
     throw error;
   }
@@ -38,6 +37,8 @@ export async function writePdfFile(services, html, fileName) {
 }
 
 /** Runs at launch rather than after sharing, when the target may not have read the file yet. */
-export function deleteExportedPdfs({ fileSystem }) {
-  return fileSystem.deletePath(getExportDirectory(fileSystem));
+export async function deleteExportedPdfs({ fileSystem, pdfRenderer }) {
+  await fileSystem.deletePath(getExportDirectory(fileSystem));
+  // An export that the process did not finish leaves its file here.
+  await pdfRenderer.deleteTemporaryFiles();
 }

@@ -1,8 +1,7 @@
-import { readDir, TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
-import { fileSystem } from './fileSystem';
+import { deleteTemporaryFiles } from './deleteTemporaryFiles';
 
 // Resizing needs both maximums. A quality below 1 drops the EXIF location.
 const PICKER_OPTIONS = {
@@ -60,14 +59,8 @@ function pickImage(source) {
   return source === 'camera' ? pickCameraImage() : pickLibraryImage();
 }
 
-/** Includes the full-size copy that Android makes of each library photo. */
-async function deleteTemporaryFiles() {
-  const entries = await readDir(TemporaryDirectoryPath);
-  await Promise.all(
-    entries
-      .filter(({ name }) => TEMPORARY_FILE_PATTERN.test(name))
-      .map(({ path }) => fileSystem.deletePath(path)),
-  );
-}
-
-export const imagePicker = { pickImage, deleteTemporaryFiles };
+export const imagePicker = {
+  pickImage,
+  // Includes the full-size copy that Android makes of each library photo.
+  deleteTemporaryFiles: () => deleteTemporaryFiles(TEMPORARY_FILE_PATTERN),
+};

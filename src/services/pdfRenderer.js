@@ -1,6 +1,9 @@
 import { generatePDF } from 'react-native-html-to-pdf';
+import { deleteTemporaryFiles } from './deleteTemporaryFiles';
 
 const LETTER_SIZE_IN_POINTS = { width: 612, height: 792 };
+// Android appends random digits to fileName.
+const TEMPORARY_FILE_PATTERN = /^document-\d+\.pdf$/;
 
 /** Resolves to the absolute path of a temporary PDF. */
 async function renderPdf(html) {
@@ -17,4 +20,7 @@ async function renderPdf(html) {
   return filePath;
 }
 
-export const pdfRenderer = { renderPdf };
+export const pdfRenderer = {
+  renderPdf,
+  deleteTemporaryFiles: () => deleteTemporaryFiles(TEMPORARY_FILE_PATTERN),
+};
