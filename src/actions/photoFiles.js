@@ -15,6 +15,9 @@ import { createId } from '../utils/createId';
  * file of a saved photo is never deleted. It never rejects.
  */
 export async function deletePendingFiles({ database, fileSystem }, filePaths) {
+  if (filePaths.length === 0) {
+    return;
+  }
   try {
     const pendingPaths = filterPendingFileDeletions(database, filePaths);
     const results = await Promise.allSettled(

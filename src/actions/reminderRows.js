@@ -1,7 +1,7 @@
 import { listNotices } from '../database/notices';
 import {
   deleteReminderRow,
-  listNoticeReminders,
+  listStoredReminders,
   upsertReminder,
 } from '../database/reminders';
 import { runTransaction } from '../database/runTransaction';
@@ -11,10 +11,15 @@ import { reviseReminders } from '../domain/reminderRevision';
 export function rebuildNoticeReminders(
   { services, store },
   notice,
-  { hasDeadlineChanged = false } = {},
+  {
+    hasDeadlineChanged = false,
+    allReminders = listStoredReminders(services.database),
+  } = {},
 ) {
   const { database, clock } = services;
-  const storedReminders = listNoticeReminders(database, notice.id);
+  const storedReminders = allReminders.filter(
+    ({ noticeId }) => noticeId === notice.id,
+  );
   const expectedReminders = reviseReminders({
     notice,
     storedReminders,
@@ -41,9 +46,10 @@ export function rebuildNoticeReminders(
 /** Makes every notice's Reminder rows match the current entitlement. */
 export function rebuildAllReminders(context) {
   const { database } = context.services;
+  const allReminders = listStoredReminders(database);
   const changeResults = runTransaction(database, () =>
     listNotices(database).map(notice =>
-      rebuildNoticeReminders(context, notice),
+      rebuildNoticeReminders(context, notice, { allReminders }),
     ),
   );
   if (changeResults.includes(true)) {

@@ -29,12 +29,9 @@ export function deleteReminderRow(database, reminderId) {
   database.execute('DELETE FROM Reminder WHERE id = ?', [reminderId]);
 }
 
-export function listNoticeReminders(database, noticeId) {
-  return database
-    .execute('SELECT * FROM Reminder WHERE noticeId = ? ORDER BY fireAt', [
-      noticeId,
-    ])
-    .map(toReminder);
+/** Includes the rows whose fireAt is null. */
+export function listStoredReminders(database) {
+  return database.execute('SELECT * FROM Reminder').map(toReminder);
 }
 
 /** Returns every reminder that has a fireAt, earliest first, with its notice's year and deadline. */
