@@ -1,3 +1,4 @@
+import { insertRecords } from '../../dev/sampleData/insertRecords';
 import { startNextYear } from '../../src/actions/nextYear';
 import { toNoticeFormValues } from '../../src/domain/schemas/notice';
 import {
@@ -5,6 +6,7 @@ import {
   startWithoutScreens,
 } from '../support/createTestServices';
 import {
+  buildFlag,
   buildFlaggedAssetRecords,
   buildNotice,
   buildPhoto,
@@ -95,6 +97,22 @@ test("attaches copied flags and photos to the asset's copy", async () => {
   const assetId = Asset[1].id;
   expect(DisputeFlag[1]).toMatchObject({ assetId, noticeId });
   expect(Photo.slice(2)).toMatchObject([{ assetId }, { assetId }]);
+});
+
+test('copies the text and figure of a flag on the whole notice', async () => {
+  const fields = {
+    assetId: null,
+    description: '🚚 30" lift\nD:\\new',
+    userFigureCents: 999999999999,
+  };
+  insertRecords(database, { flags: [buildFlag({ id: 'flag-2', ...fields })] });
+
+  const noticeId = await copyNotice();
+
+  expect(readTable(database, 'DisputeFlag').at(-1)).toMatchObject({
+    ...fields,
+    noticeId,
+  });
 });
 
 test('gives each copied photo its own file', async () => {

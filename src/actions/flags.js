@@ -2,6 +2,7 @@ import { getAsset, updateAssetLinks } from '../database/assets';
 import {
   deleteFlagRows,
   insertFlag,
+  insertFlags,
   listAssetsWithoutFlag,
   updateFlag,
 } from '../database/flags';
@@ -57,19 +58,15 @@ export function insertSuggestedFlags(
   { status, createdAt },
 ) {
   const suggestedFlag = SUGGESTED_FLAGS[status];
-  for (const asset of listAssetsWithoutFlag(
-    database,
-    assetIds,
-    suggestedFlag.type,
-  )) {
-    insertFlag(database, {
-      ...suggestedFlag,
-      id: createId(),
-      assetId: asset.id,
-      noticeId: asset.noticeId,
-      createdAt,
-    });
-  }
+  const assets = listAssetsWithoutFlag(database, assetIds, suggestedFlag.type);
+  const flags = assets.map(asset => ({
+    ...suggestedFlag,
+    id: createId(),
+    assetId: asset.id,
+    noticeId: asset.noticeId,
+    createdAt,
+  }));
+  insertFlags(database, flags);
 }
 
 export function addSuggestedFlags(context, assetIds, status) {

@@ -1,5 +1,5 @@
 import { insertAssetCopies, listAssetIds } from '../database/assets';
-import { insertFlag, listFlags } from '../database/flags';
+import { insertFlags, listFlags } from '../database/flags';
 import { insertPhoto, listPhotos } from '../database/photos';
 import { resolvePhotoPath } from '../domain/photos';
 import { parseNoticeFormValues } from '../domain/schemas/notice';
@@ -39,16 +39,14 @@ function insertCopies(context, fields, { assetIds, flags, photoCopies }) {
     const noticeId = insertNoticeWithReminders(context, fields, createdAt);
     const copyIdBySourceId = new Map(assetIds.map(id => [id, createId()]));
     insertAssetCopies(database, copyIdBySourceId, { noticeId, createdAt });
-    for (const flag of flags) {
-      const assetId = copyIdBySourceId.get(flag.assetId) ?? null;
-      insertFlag(database, {
-        ...flag,
-        id: createId(),
-        noticeId,
-        assetId,
-        createdAt,
-      });
-    }
+    const flagCopies = flags.map(flag => ({
+      ...flag,
+      id: createId(),
+      noticeId,
+      assetId: copyIdBySourceId.get(flag.assetId) ?? null,
+      createdAt,
+    }));
+    insertFlags(database, flagCopies);
     for (const photo of photoCopies) {
       insertPhoto(database, {
         ...photo,
