@@ -21,7 +21,11 @@ module.exports = defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/Chicago',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // An animated scroll would still be moving when a state is inspected.
+      args: ['--disable-smooth-scrolling'],
+    },
     screenshot: 'only-on-failure',
   },
   // A build loads faster than the dev server, and an edit cannot reload it mid-test.

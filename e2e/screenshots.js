@@ -32,8 +32,6 @@ function saveScreenshot(page, name) {
   const { project } = test.info();
   return page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
-    // A phone draws no focus outline.
-    style: '* { outline: none !important; }',
   });
 }
 

@@ -74,6 +74,7 @@ export const ASSET_LIST_SEQUENCES = [
     title: 'asset list after a lapse',
     scenario: 'lapsed',
     async visitStates(page, onState) {
+      await onState('dashboard-lapsed', 'Other deadlines');
       await openTab(page, 'Assets');
       await onState('asset-list-lapsed', 'Free plan includes 10');
       await openAsset(page, 'Bench lathe');

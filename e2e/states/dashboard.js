@@ -1,6 +1,6 @@
 import { relaunchApp, relaunchWithRecords } from '../support/preview';
 import { callService, stubServiceError } from '../support/services';
-import { chooseOption, openNotice } from '../support/userSteps';
+import { chooseOption, openNotice, pressButtons } from '../support/userSteps';
 import { ASSET, NOTICE } from './records';
 
 const HEARING_NOTICE = {
@@ -68,6 +68,8 @@ export const DASHBOARD_SEQUENCES = [
         assets: [{ ...ASSET, id: 'unlinked', noticeId: null }],
       });
       await onState('dashboard-unlinked-asset', '1 asset is');
+      await pressButtons(page, /^Link/);
+      await onState('asset-list-unlinked', 'Tap assets to select');
       await relaunchWithRecords(page, { assets: [ASSET] });
       await onState('dashboard-one-asset', '1 asset has no cost entered', {
         isLong: true,

@@ -21,6 +21,17 @@ export const PAYWALL_SEQUENCES = [
     },
   },
   {
+    title: 'free trial',
+    scenario: 'free',
+    async visitStates(page, onState) {
+      await openTab(page, 'Notices');
+      await pressButtons(page, 'Add notice');
+      await onState('paywall-notice-limit', 'The free plan holds one notice');
+      await pressButtons(page, 'Start 7-day free trial');
+      await onState('paywall-purchased', 'Everything is unlocked');
+    },
+  },
+  {
     title: 'unavailable store',
     scenario: 'free',
     async visitStates(page, onState) {

@@ -1,5 +1,5 @@
-import { callService } from '../support/services';
-import { openAsset, pressButtons } from '../support/userSteps';
+import { callService, stubServiceError } from '../support/services';
+import { openAsset, openTab, pressButtons } from '../support/userSteps';
 
 export const PHOTO_SEQUENCES = [
   {
@@ -23,6 +23,19 @@ export const PHOTO_SEQUENCES = [
       await callService(page, 'imagePicker.setStatus', 'picked');
       await pressButtons(page, 'Take photo');
       await onState('photo-details-sheet', 'Describe the photo');
+    },
+  },
+  {
+    title: 'photo in a form',
+    scenario: 'pro-empty',
+    async visitStates(page, onState) {
+      await openTab(page, 'Assets');
+      await pressButtons(page, 'Add asset', 'Add photo', 'Take photo');
+      await pressButtons(page, 'Save photo', /^Photo 1/);
+      await onState('photo-draft-sheet', 'Remove photo');
+      await stubServiceError(page, 'fileSystem.copyFile');
+      await pressButtons(page, 'Remove photo', 'Add photo', 'Take photo');
+      await onState('photo-storage-error', "Couldn't store the photo");
     },
   },
   {

@@ -24,7 +24,7 @@ export const REFERENCE_SEQUENCES = [
       });
       await pressButtons(page, 'State, Louisiana');
       await chooseOption(page, 'Delaware');
-      await onState('reference-shortest', 'Delaware does not', {
+      await onState('reference-shortest', page.getByLabel('State, Delaware'), {
         isLong: true,
       });
       await openNotice(page, 'Fulton County');

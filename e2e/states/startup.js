@@ -59,6 +59,15 @@ export const STARTUP_SEQUENCES = [
     },
   },
   {
+    title: 'failed query',
+    scenario: 'free',
+    async visitStates(page, onState) {
+      await stubServiceError(page, 'database.execute');
+      await pressButtons(page, /^Ghost asset/);
+      await onState('screen-error', "Couldn't show this screen");
+    },
+  },
+  {
     title: 'app lock',
     scenario: 'free',
     async visitStates(page, onState) {

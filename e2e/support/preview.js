@@ -1,4 +1,5 @@
 import { expect, test as baseTest } from '@playwright/test';
+import { STUB_ERROR_MESSAGE } from './services';
 
 export const TODAY = '2027-04-24';
 
@@ -9,7 +10,9 @@ export const test = baseTest.extend({
     const requestUrls = [];
     page.on('pageerror', error => errorMessages.push(error.message));
     page.on('console', message => {
-      if (message.type() === 'error') {
+      // React logs a stub's error when an error boundary catches it.
+      const isExpected = message.text().includes(STUB_ERROR_MESSAGE);
+      if (message.type() === 'error' && !isExpected) {
         errorMessages.push(message.text());
       }
     });

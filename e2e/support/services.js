@@ -1,5 +1,7 @@
 // methodPath names a method of a stand-in, such as "billing.setMode".
 
+export const STUB_ERROR_MESSAGE = 'The service method is stubbed to throw';
+
 export function callService(page, methodPath, ...args) {
   return page.evaluate(
     ([serviceName, methodName, ...methodArgs]) =>
@@ -9,11 +11,14 @@ export function callService(page, methodPath, ...args) {
 }
 
 export function stubServiceError(page, methodPath) {
-  return page.evaluate(([serviceName, methodName]) => {
-    window.services[serviceName][methodName] = () => {
-      throw new Error(`${serviceName}.${methodName} is stubbed to throw`);
-    };
-  }, methodPath.split('.'));
+  return page.evaluate(
+    ([serviceName, methodName, message]) => {
+      window.services[serviceName][methodName] = () => {
+        throw new Error(message);
+      };
+    },
+    [...methodPath.split('.'), STUB_ERROR_MESSAGE],
+  );
 }
 
 /** The method returns a promise that never settles. */
