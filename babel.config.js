@@ -1,3 +1,8 @@
+const { version } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Without the version, Babel copies its newer helpers into every module.
+  presets: [
+    ['module:@react-native/babel-preset', { enableBabelRuntime: version }],
+  ],
 };
