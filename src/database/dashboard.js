@@ -4,11 +4,17 @@ import {
 } from '../domain/activeNotice';
 import { countAssets, getNoticeTotals } from './assetTotals';
 import { countFlagsByType } from './flags';
-import { listNotices } from './notices';
+import { listNotices, listUnclosedNotices } from './notices';
+
+/** Closed notices accumulate each year, and one is shown only when all are closed. */
+function listDashboardNotices(database) {
+  const unclosedNotices = listUnclosedNotices(database);
+  return unclosedNotices.length > 0 ? unclosedNotices : listNotices(database);
+}
 
 /** Returns everything that the Dashboard shows, or null when there is no notice. */
 export function getDashboard(database, today) {
-  const notices = listNotices(database);
+  const notices = listDashboardNotices(database);
   const notice = findActiveNotice(notices, today);
   if (!notice) {
     return null;

@@ -44,6 +44,12 @@ export function listNotices(database) {
   return database.execute(`SELECT * FROM Notice ${NEWEST_FIRST}`);
 }
 
+export function listUnclosedNotices(database) {
+  return database.execute(
+    `SELECT * FROM Notice WHERE status <> 'closed' ${NEWEST_FIRST}`,
+  );
+}
+
 export function listNoticesWithCounts(database) {
   return database.execute(
     `SELECT *,

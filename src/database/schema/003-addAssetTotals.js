@@ -27,6 +27,7 @@ export default [
   // A unique index treats NULLs as distinct, so noticeId needs coalesce.
   `CREATE UNIQUE INDEX AssetTotalByGroup
     ON AssetTotal (coalesce(noticeId, ''), category, status)`,
+  'CREATE INDEX AssetTotalByNotice ON AssetTotal (noticeId, status)',
   `INSERT INTO AssetTotal
     SELECT noticeId, category, status, count(*),
       count(*) - count(originalCostCents), coalesce(sum(originalCostCents), 0)
