@@ -28,9 +28,18 @@ export function markAssetDisposed(context, assetId) {
   );
 }
 
+/** Undoes markAssetDisposed, given the asset as it was before. */
+export function restoreAssetStatus(context, { id, status, verifiedAt }) {
+  writeRecords(context, (database, updatedAt) =>
+    updateAsset(database, id, { status, verifiedAt, updatedAt }),
+  );
+}
+
 export function saveDisposalDetails(context, assetId, formValues) {
   const { disposalDate, shouldAddFlag, draftPhotos } =
-    disposalSchema.validateSync(formValues);
+    disposalSchema.validateSync(formValues, {
+      context: { today: context.store.getState().today },
+    });
   writeRecords(context, (database, timestamp) => {
     updateAsset(database, assetId, { disposalDate, updatedAt: timestamp });
     if (shouldAddFlag) {

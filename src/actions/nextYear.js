@@ -11,7 +11,7 @@ import { insertNoticeWithReminders } from './notices';
 import { copyPhotoFile, deletePendingFiles } from './photoFiles';
 
 /** Returns the records of sourceNoticeId that the user's choices carry over. */
-export function listRecordsToCopy(
+function listRecordsToCopy(
   database,
   sourceNoticeId,
   { includeDisposed, includeFlags },

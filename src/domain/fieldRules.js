@@ -1,5 +1,5 @@
 import { string } from 'yup';
-import { parseCalendarDate } from './calendarDate';
+import { getYear, parseCalendarDate } from './calendarDate';
 import { MAX_CENTS, formatCents, formatInteger, parseMoney } from './money';
 import { normalizeInput } from './normalizeInput';
 
@@ -50,11 +50,11 @@ export function buildMoneyRule() {
   return buildRule(text => MONEY_MESSAGES[parseMoney(text).error]);
 }
 
-/** The validation context must have currentYear. */
+/** The validation context must have today. */
 export function buildYearRule({ minYear, maxYearsAhead }) {
-  return buildRule((text, { currentYear }) => {
+  return buildRule((text, { today }) => {
     const year = parseInteger(text);
-    const maxYear = currentYear + maxYearsAhead;
+    const maxYear = getYear(today) + maxYearsAhead;
     const isValid = year >= minYear && year <= maxYear;
     return !isValid && `Enter a year from ${minYear} to ${maxYear}`;
   });

@@ -1,6 +1,5 @@
 import { useFormik, yupToFormErrors } from 'formik';
 import { useRef } from 'react';
-import { getYear } from '../domain/calendarDate';
 import { UpgradeRequiredError } from '../domain/tierLimits';
 import { useToday } from './useActionContext';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -11,7 +10,7 @@ function getFieldErrors(schema, values, today) {
   try {
     schema.validateSync(values, {
       abortEarly: false,
-      context: { currentYear: getYear(today) },
+      context: { today },
     });
     return {};
   } catch (error) {

@@ -231,3 +231,23 @@ describe("the old year's evidence PDF after a rollover of 400 assets", () => {
     expect(await generateEvidencePdf(app)).toEqual(originalPdf);
   });
 });
+
+test('warns when the account already has a notice for the next year', async () => {
+  const { user } = await renderApp({
+    notices: [
+      buildNotice(),
+      buildNotice({
+        id: 'notice-2',
+        taxYear: 2028,
+        appealDeadline: '2028-05-15',
+      }),
+    ],
+  });
+  await pressButton(user, /Appeal by/);
+
+  await pressButton(user, 'Start next year');
+
+  expect(
+    screen.getByText('This account already has a 2028 notice'),
+  ).toBeOnTheScreen();
+});

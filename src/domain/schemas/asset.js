@@ -1,5 +1,4 @@
 import { object, string } from 'yup';
-import { getYear } from '../calendarDate';
 import {
   buildCountRule,
   buildDateRule,
@@ -24,7 +23,10 @@ export const assetSchema = object({
   status: string().required().oneOf(Object.keys(ASSET_STATUS_LABELS)),
   acquisitionYear: buildYearRule({ minYear: 1900, maxYearsAhead: 0 }),
   originalCost: buildMoneyRule(),
-  disposalDate: buildDateRule(),
+  disposalDate: buildDateRule().test({
+    message: 'Choose today or an earlier date',
+    test: (date, { options }) => !date || date <= options.context.today,
+  }),
   location: buildTextRule(MAX_LINE_LENGTH),
   tag: buildTextRule(MAX_LINE_LENGTH),
   quantity: buildCountRule(MAX_QUANTITY),
@@ -60,7 +62,7 @@ export function getNextAssetFormValues(formValues) {
 /** Converts form values to asset fields, or throws yup's ValidationError. */
 export function parseAssetFormValues(formValues, today) {
   const values = assetSchema.validateSync(formValues, {
-    context: { currentYear: getYear(today) },
+    context: { today },
   });
   const isDisposed = values.status === 'disposed_ghost';
   return {

@@ -1,5 +1,4 @@
 import { object, string } from 'yup';
-import { getYear } from '../calendarDate';
 import {
   buildDateRule,
   buildMoneyRule,
@@ -74,7 +73,7 @@ export function toNextYearFormValues({
 /** Converts form values to notice fields, or throws yup's ValidationError. */
 export function parseNoticeFormValues(formValues, today) {
   const values = noticeSchema.validateSync(formValues, {
-    context: { currentYear: getYear(today) },
+    context: { today },
   });
   return {
     taxYear: toOptionalInteger(values.taxYear),

@@ -17,6 +17,7 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useFlagPrompts } from '../flags/useFlagPrompts';
+import AddAssetHeader from './AddAssetHeader';
 import AssetFields from './AssetFields';
 
 /** Edits params.assetId, or adds an asset that starts from params.defaults. */
@@ -24,7 +25,7 @@ const AssetFormScreen = ({ route }) => {
   const { assetId, defaults = {} } = route.params;
   const context = useActionContext();
   const { showToast } = useFeedback();
-  const { offerStatusFlag, confirmFlagMove } = useFlagPrompts();
+  const { reviewStatusFlags, confirmFlagMove } = useFlagPrompts();
   const asset = useDatabaseQuery(getAsset, assetId);
   const notices = useDatabaseQuery(listNotices);
   const { noticeId = getDefaultNoticeId(notices) } = defaults;
@@ -32,7 +33,7 @@ const AssetFormScreen = ({ route }) => {
   const handleCreate = async (values, intent) => {
     const newAssetId = createAsset(context, values);
     showToast('Asset saved');
-    await offerStatusFlag([newAssetId], values.status);
+    await reviewStatusFlags([newAssetId], values.status);
     if (intent === 'addAnother') {
       form.resetForm(getNextAssetFormValues(values));
       form.scrollToField('name');
@@ -49,7 +50,7 @@ const AssetFormScreen = ({ route }) => {
     editAsset(context, assetId, values);
     showToast('Asset saved');
     if (values.status !== asset.status) {
-      await offerStatusFlag([assetId], values.status);
+      await reviewStatusFlags([assetId], values.status);
     }
     form.closeForm();
   };
@@ -75,7 +76,9 @@ const AssetFormScreen = ({ route }) => {
 
   return (
     <ScreenFrame
-      header={<BarHeader isModal title={asset ? 'Edit asset' : 'Add asset'} />}
+      header={
+        asset ? <BarHeader isModal title="Edit asset" /> : <AddAssetHeader />
+      }
       footer={footer}
     >
       <ScrollContent ref={form.scrollViewRef}>

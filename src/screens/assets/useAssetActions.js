@@ -33,7 +33,7 @@ export function useAssetActions(assetIds, { onChanged, onDeleted }) {
   const runAction = useActionRunner();
   const { showToast } = useFeedback();
   const confirmAndDelete = useDeleteConfirmation();
-  const { offerStatusFlag, confirmFlagMove } = useFlagPrompts();
+  const { reviewStatusFlags, confirmFlagMove } = useFlagPrompts();
   const subject =
     assetIds.length === 1 ? 'Asset' : formatCount(assetIds.length, 'asset');
 
@@ -46,7 +46,7 @@ export function useAssetActions(assetIds, { onChanged, onDeleted }) {
       )
     ) {
       onChanged?.();
-      await offerStatusFlag(assetIds, status);
+      await reviewStatusFlags(assetIds, status);
     }
   };
 

@@ -1,22 +1,19 @@
-import { addSuggestedFlags } from '../../actions/flags';
-import { FLAG_TYPE_APPEARANCE } from '../../constants/appearance';
+import { addSuggestedFlags, deleteFlags } from '../../actions/flags';
 import {
   countFlagsLeavingNotice,
   listAssetsWithoutFlag,
+  listFlags,
 } from '../../database/flags';
 import { SUGGESTED_FLAGS } from '../../domain/flagSuggestions';
-import { FLAG_TYPE_LABELS } from '../../domain/labels';
 import { formatCount } from '../../domain/text';
 import { useActionContext } from '../../hooks/useActionContext';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useFeedback } from '../../hooks/useFeedback';
-
-const OFFER_MESSAGES = {
-  ghost_asset:
-    "Use it when an asset is gone but still on the assessor's list. You can edit the description later.",
-  real_vs_personal:
-    'Use it when an asset is listed as the wrong kind of property. You can edit the description later.',
-};
+import {
+  buildFlagMoveDialog,
+  buildFlagOfferDialog,
+  buildGhostFlagDialog,
+} from './flagDialogs';
 
 /** The questions about flags that a change to assets raises. */
 export function useFlagPrompts() {
@@ -25,39 +22,40 @@ export function useFlagPrompts() {
   const { showDialog, showToast } = useFeedback();
   const runAction = useActionRunner();
 
-  const promptForStatusFlag = async (assetIds, status) => {
+  const offerStatusFlag = async (assetIds, status) => {
     const type = SUGGESTED_FLAGS[status]?.type;
     const flagCount = type
       ? listAssetsWithoutFlag(database, assetIds, type).length
       : 0;
-    if (flagCount === 0) {
-      return;
-    }
-    const flagName = `${FLAG_TYPE_LABELS[type].toLowerCase()} flag`;
-    const choice = await showDialog({
-      ...FLAG_TYPE_APPEARANCE[type],
-      title:
-        flagCount === 1
-          ? `Add a ${flagName}?`
-          : `Add ${formatCount(flagCount, flagName)}?`,
-      message: OFFER_MESSAGES[type],
-      choices: [
-        { value: 'add', label: flagCount === 1 ? 'Add flag' : 'Add flags' },
-      ],
-      cancelLabel: 'Not now',
-    });
-    if (choice) {
+    if (
+      flagCount > 0 &&
+      (await showDialog(buildFlagOfferDialog(type, flagCount)))
+    ) {
       addSuggestedFlags(context, assetIds, status);
       showToast(`${formatCount(flagCount, 'flag')} added`);
     }
   };
 
-  /**
-   * Offers the flag that goes with status to those of assetIds that lack it.
-   * It never rejects, because the assets are already saved.
-   */
-  const offerStatusFlag = (assetIds, status) =>
-    runAction(() => promptForStatusFlag(assetIds, status));
+  /** A ghost flag on an asset that is present would contradict the PDF's asset list. */
+  const offerGhostFlagDeletion = async assetIds => {
+    const flags = listFlags(database, { assetIds, type: 'ghost_asset' });
+    if (flags.length > 0 && (await showDialog(buildGhostFlagDialog(flags)))) {
+      deleteFlags(
+        context,
+        flags.map(flag => flag.id),
+      );
+      showToast(`${formatCount(flags.length, 'flag')} deleted`);
+    }
+  };
+
+  /** Offers to make the flags match status. It never rejects, because the assets are already saved. */
+  const reviewStatusFlags = (assetIds, status) =>
+    runAction(async () => {
+      if (status === 'in_use') {
+        await offerGhostFlagDeletion(assetIds);
+      }
+      await offerStatusFlag(assetIds, status);
+    });
 
   /** Resolves to whether assetIds may be linked to noticeId, asking when flags would leave a notice. */
   const confirmFlagMove = async (assetIds, noticeId) => {
@@ -65,16 +63,8 @@ export function useFlagPrompts() {
     if (flagCount === 0) {
       return true;
     }
-    const choice = await showDialog({
-      icon: 'flag-outline',
-      tone: 'warning',
-      title: `Move ${formatCount(flagCount, 'flag')} too?`,
-      message:
-        'Flags follow their asset, so they leave the current notice and its evidence PDF.',
-      choices: [{ value: 'move', label: 'Move' }],
-    });
-    return choice === 'move';
+    return (await showDialog(buildFlagMoveDialog(flagCount))) === 'move';
   };
 
-  return { offerStatusFlag, confirmFlagMove };
+  return { reviewStatusFlags, offerGhostFlagDeletion, confirmFlagMove };
 }

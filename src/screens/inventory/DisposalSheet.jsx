@@ -1,4 +1,5 @@
 import { saveDisposalDetails } from '../../actions/inventory';
+import ActionButton from '../../components/ActionButton';
 import SwitchRow from '../../components/SwitchRow';
 import DateField from '../../components/form/DateField';
 import FormSheet from '../../components/form/FormSheet';
@@ -13,7 +14,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import PhotoField from '../photos/PhotoField';
 
-/** Offers a ghost flag, a date and photos for an asset that is already marked disposed. */
+/** Offers a ghost flag, a date and photos for an asset that is already marked disposed. Its result may be 'undo'. */
 const DisposalSheet = ({ route }) => {
   const { assetId } = route.params;
   const context = useActionContext();
@@ -62,6 +63,13 @@ const DisposalSheet = ({ route }) => {
         isOptional
       />
       <PhotoField form={form} assetId={assetId} assetStatus={asset.status} />
+      <ActionButton
+        isCompact
+        variant="plain"
+        icon="undo"
+        label="Undo, it is not gone"
+        onPress={() => form.closeForm('undo')}
+      />
     </FormSheet>
   );
 };

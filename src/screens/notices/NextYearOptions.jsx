@@ -3,6 +3,7 @@ import RowGroup from '../../components/RowGroup';
 import SwitchRow from '../../components/SwitchRow';
 import { getNoticeTotals } from '../../database/assetTotals';
 import { countFlags } from '../../database/flags';
+import { listNotices } from '../../database/notices';
 import { formatCount } from '../../domain/text';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 
@@ -15,9 +16,23 @@ const NextYearOptions = ({ form, sourceNotice }) => {
   const { includeDisposed, includeFlags } = form.values;
   const disposedCount = countByStatus.disposed_ghost ?? 0;
   const copyCount = includeDisposed ? assetCount : assetCount - disposedCount;
+  const hasNextYear = useDatabaseQuery(listNotices).some(
+    ({ taxYear, fieldOffice, accountNumber }) =>
+      taxYear === sourceNotice.taxYear + 1 &&
+      fieldOffice === sourceNotice.fieldOffice &&
+      accountNumber === sourceNotice.accountNumber,
+  );
 
   return (
     <RowGroup>
+      {hasNextYear && (
+        <RowContent
+          icon="alert-outline"
+          tone="warning"
+          title={`This account already has a ${sourceNotice.taxYear + 1} notice`}
+          subtitle="Saving adds another one."
+        />
+      )}
       <RowContent
         icon="content-copy"
         title={`Saving copies ${formatCount(copyCount, 'asset')}`}

@@ -62,7 +62,9 @@ const NoticeFormScreen = ({ route }) => {
     initialValues,
     onSave: async values => {
       const newNoticeId = await saveNotice(values);
-      showToast('Notice saved');
+      showToast(
+        sourceNotice ? `${values.taxYear} notice saved` : 'Notice saved',
+      );
       form.closeForm(newNoticeId);
     },
   });
