@@ -3,7 +3,7 @@ import SearchField from '../../components/SearchField';
 import TitleHeader from '../../components/layout/TitleHeader';
 import { formatCents } from '../../domain/money';
 import { formatCount, joinDetails } from '../../domain/text';
-import { FREE_ASSET_LIMIT } from '../../domain/tierLimits';
+import { formatFreeAssetUsage } from '../../domain/tierLimits';
 import { useIsPaid } from '../../hooks/useActionContext';
 
 function formatSubtitle({ assetCount, costCents, taxYearCount }, isPaid) {
@@ -17,9 +17,7 @@ function formatSubtitle({ assetCount, costCents, taxYearCount }, isPaid) {
       costCents > 0 && `${formatCents(costCents)} entered`,
     );
   }
-  return assetCount > FREE_ASSET_LIMIT
-    ? joinDetails(countText, `Free plan includes ${FREE_ASSET_LIMIT}`)
-    : `${assetCount} of ${FREE_ASSET_LIMIT} free assets`;
+  return formatFreeAssetUsage(assetCount);
 }
 
 const AssetListHeader = ({

@@ -2,7 +2,6 @@ import { useCallback, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
-import NoMatchesPlaceholder from '../../components/NoMatchesPlaceholder';
 import ListContent from '../../components/layout/ListContent';
 import ScreenFrame from '../../components/layout/ScreenFrame';
 import ScrollContent from '../../components/layout/ScrollContent';
@@ -18,19 +17,12 @@ import { useFeatureGate } from '../../hooks/useFeatureGate';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import AssetFilterBar from './AssetFilterBar';
 import AssetListHeader from './AssetListHeader';
+import AssetListPlaceholder from './AssetListPlaceholder';
 import AssetListRow from './AssetListRow';
 import AssetListToolbar from './AssetListToolbar';
 import AssetSelectionBar from './AssetSelectionBar';
-import { useAssetFilters } from './useAssetFilters';
+import { CLEARED_SEARCH, useAssetFilters } from './useAssetFilters';
 import { useAssetSelection } from './useAssetSelection';
-
-// Every filter but noticeId.
-const CLEARED_FILTERS = {
-  query: '',
-  category: undefined,
-  status: undefined,
-  isFlagged: false,
-};
 
 /** The Assets tab, and the screen that other screens open with params.filters. */
 const AssetListScreen = ({ navigation, route }) => {
@@ -62,7 +54,7 @@ const AssetListScreen = ({ navigation, route }) => {
 
   const handleAdd = () => {
     // The list must show the new asset when the form closes.
-    updateFilters(CLEARED_FILTERS);
+    updateFilters(CLEARED_SEARCH);
     openGatedRoute('addAsset', ROUTES.assetForm, {
       defaults: { noticeId: filters.noticeId },
     });
@@ -151,12 +143,9 @@ const AssetListScreen = ({ navigation, route }) => {
           </>
         }
         ListEmptyComponent={
-          <NoMatchesPlaceholder
-            message="No asset fits this search and these filters."
-            clearLabel="Clear filters"
-            onClear={() =>
-              handleFiltersChange({ ...CLEARED_FILTERS, noticeId: undefined })
-            }
+          <AssetListPlaceholder
+            filters={filters}
+            onFiltersChange={handleFiltersChange}
           />
         }
       />
