@@ -53,3 +53,9 @@ body {
   height: 5px;
   border-radius: 3px;
 }
+
+/* A phone draws no outline around a focused text input. */
+input:not([type='checkbox']),
+textarea {
+  outline: none;
+}

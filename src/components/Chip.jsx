@@ -10,6 +10,7 @@ const Chip = ({
   hasMenu = false,
   isOnCard = false,
   isSelected = false,
+  style,
   ...targetProps
 }) => {
   const styles = useStyles();
@@ -22,6 +23,7 @@ const Chip = ({
         styles.chip,
         isOnCard && styles.onCard,
         isSelected && styles.selected,
+        style,
       ]}
       {...targetProps}
     >

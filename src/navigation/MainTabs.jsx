@@ -95,7 +95,8 @@ const MainTabs = () => {
 const useStyles = createStylesHook(palette => ({
   bar: {
     paddingTop: 3,
-    borderTopWidth: 0,
+    borderTopWidth: 1,
+    borderColor: palette.border,
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
     backgroundColor: palette.surface,

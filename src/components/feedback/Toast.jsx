@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADII } from '../../constants/layout';
+import { COLUMN_STYLE, RADII } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../hooks/useTheme';
 import AppText from '../AppText';
@@ -23,7 +23,7 @@ const Toast = ({ message, onTimeout }) => {
 
   return (
     <WindowOverlay isModal={false}>
-      <View style={[styles.container, { top: insets.top + 8 }]}>
+      <View style={[styles.container, { top: insets.top + 4 }]}>
         <View role="status" style={styles.toast}>
           <Icon name="check-circle" size={20} color="chartInUse" />
           <AppText variant="control" color="surface" style={styles.message}>
@@ -40,17 +40,18 @@ const useStyles = createStylesHook(palette => ({
     position: 'absolute',
     left: 16,
     right: 16,
-    alignItems: 'center',
     pointerEvents: 'none',
   },
+  // As high as a header's title row, which it covers.
   toast: {
+    ...COLUMN_STYLE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    maxWidth: '100%',
+    minHeight: 56,
     paddingHorizontal: 16,
     paddingVertical: 12,
-    borderRadius: RADII.pill,
+    borderRadius: RADII.card,
     backgroundColor: palette.text,
     boxShadow: `0 4px 16px ${palette.shadow}`,
   },

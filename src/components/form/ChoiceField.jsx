@@ -10,6 +10,7 @@ const ChoiceField = ({ form, name, label, labelsByValue }) => (
           key={value}
           isOnCard
           role="radio"
+          style={styles.option}
           label={optionLabel}
           aria-checked={value === form.values[name]}
           isSelected={value === form.values[name]}
@@ -21,7 +22,8 @@ const ChoiceField = ({ form, name, label, labelsByValue }) => (
 );
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  option: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 8 },
 });
 
 export default ChoiceField;

@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-const DEFAULT_MIN_WIDTHS = [148, 148];
+const DEFAULT_MIN_WIDTHS = [142, 142];
 
 /** Puts two fields side by side, and stacks them on a narrow phone or with large text. */
 const FieldRow = ({ minWidths = DEFAULT_MIN_WIDTHS, children }) => {
