@@ -37,7 +37,9 @@ export const ASSET_LIST_SEQUENCES = [
       await onState('asset-sort-sheet', 'Highest first');
       await pressButtons(page, 'Close', /^Notice filter/);
       await onState('asset-filter-notice-sheet', 'Filter by notice');
-      await chooseOption(page, 'All');
+      await chooseOption(page, 'No notice');
+      await onState('asset-list-all-linked', 'All assets are linked');
+      await pressButtons(page, 'Show all assets');
       await pressButtons(page, /^Category filter/);
       await onState('asset-filter-category-sheet', 'Filter by category');
       await pressButtons(page, 'Close', /^Status filter/);
@@ -68,6 +70,10 @@ export const ASSET_LIST_SEQUENCES = [
       await chooseOption(page, 'Misclassified');
       await dismissToast(page);
       await onState('asset-selection-flag-dialog', 'Add flags');
+      await pressButtons(page, 'Not now', 'Select', 'Select all', 'Set status');
+      await chooseOption(page, 'In use');
+      await dismissToast(page);
+      await onState('asset-selection-ghost-dialog', 'Delete flags');
     },
   },
   {
@@ -88,6 +94,10 @@ export const ASSET_LIST_SEQUENCES = [
       await onState('dashboard-large', 'Other deadlines', { isLong: true });
       await openTab(page, 'Assets');
       await onState('asset-list-large', '5,000 assets');
+      await fillSearch(page, 'A-00002');
+      await onState('asset-list-other-notice', 'Search all assets');
+      await pressButtons(page, 'Clear search', /^Notice filter/);
+      await onState('asset-filter-notice-sheet-large', 'Filter by notice');
     },
   },
 ];

@@ -19,9 +19,11 @@ export const NOTICE_SEQUENCES = [
       await onState('notice-list-empty', 'No notices yet');
       await pressButtons(page, 'Add notice');
       await onState('notice-form-empty', 'Tax year', { isLong: true });
+      await fillFields(page, { 'Tax year': '27' });
       await pressButtons(page, 'Save notice');
       await onState('notice-form-errors', page.getByRole('alert'));
       await fillFields(page, {
+        'Tax year': '2027',
         'Assessed value': '96,000',
         'Field office': 'Travis Central Appraisal',
         'Notice date': '2027-04-15',
@@ -78,6 +80,9 @@ export const NOTICE_SEQUENCES = [
       await pressButtons(page, 'Close', 'Back');
       await openNotice(page, CLOSED_NOTICE);
       await onState('notice-detail-closed', 'Your records stay');
+      await pressButtons(page, 'Start next year');
+      await onState('notice-form-next-year-exists', 'already has a 2026');
+      await pressButtons(page, 'Close');
       await callService(page, 'notifications.emitPress', 'deleted-notice');
       await onState('notice-detail-deleted', 'This notice was deleted');
     },
