@@ -4,7 +4,7 @@ import {
   refreshEntitlement,
   restorePurchases,
 } from '../../src/actions/billing';
-import { handleAppStateChange } from '../../src/actions/lifecycle';
+import { applyAppState } from '../../src/actions/lifecycle';
 import {
   createStartedContext,
   flushPromises,
@@ -32,7 +32,7 @@ function getEntitlement({ store }) {
 
 /** Waits long enough for a delayed store answer too. */
 function foregroundApp(context) {
-  handleAppStateChange(context, 'active');
+  applyAppState(context, 'active');
   return jest.advanceTimersByTimeAsync(BILLING_DELAY_MS);
 }
 

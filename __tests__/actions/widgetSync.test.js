@@ -1,5 +1,5 @@
 import { purchaseProduct, refreshEntitlement } from '../../src/actions/billing';
-import { handleAppStateChange } from '../../src/actions/lifecycle';
+import { applyAppState } from '../../src/actions/lifecycle';
 import { deleteNotice, setNoticeStatus } from '../../src/actions/notices';
 import {
   createStartedContext,
@@ -99,7 +99,7 @@ test('covers an earlier date on foreground after the clock is set back', async (
   const context = await createStartedContext({ notices });
   context.services.clock.setNow('2027-04-23T22:00');
 
-  handleAppStateChange(context, 'active');
+  applyAppState(context, 'active');
   await flushPromises();
 
   expect(getWidgetEntry(context.services, '2027-04-23').daysLeft).toBe(24);

@@ -3,7 +3,7 @@ import {
   buildNotificationText,
   buildReminderSchedule,
   formatReminderTime,
-  isUpcoming,
+  willFireAfter,
 } from '../../src/domain/reminderSchedule';
 import scheduleCases from '../cases/reminder_schedule.json';
 import { TODAY, buildNotice } from '../support/records';
@@ -68,13 +68,13 @@ describe('buildReminderSchedule', () => {
   );
 });
 
-describe('isUpcoming', () => {
+describe('willFireAfter', () => {
   test.each([
     ['2027-05-10T09:00', '2027-05-10T08:59:59', true],
     ['2027-05-10T09:00', '2027-05-10T09:00:00', false],
     [null, '2027-05-10T08:59:59', false],
   ])('for fireAt %s at %s is %s', (fireAt, now, expected) => {
-    expect(isUpcoming({ fireAt }, new Date(now))).toBe(expected);
+    expect(willFireAfter({ fireAt }, new Date(now))).toBe(expected);
   });
 });
 

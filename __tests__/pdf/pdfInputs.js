@@ -6,7 +6,7 @@ export function buildList(length, buildItem) {
   return Array.from({ length }, (_, index) => buildItem(index + 1));
 }
 
-export function buildImageDataUri(width, height) {
+export function buildSvgDataUri(width, height) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"><rect width="100%" height="100%" fill="gray"/></svg>`;
   return `data:image/svg+xml;base64,${Buffer.from(svg).toString('base64')}`;
 }
@@ -47,7 +47,7 @@ export function buildPhoto(fields) {
     assetId: 'asset-1',
     purpose: 'disposal',
     takenAt: '2027-04-20T12:00:00.000Z',
-    dataUri: buildImageDataUri(1600, 1200),
+    dataUri: buildSvgDataUri(1600, 1200),
     ...fields,
   };
 }

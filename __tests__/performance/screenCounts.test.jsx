@@ -22,7 +22,7 @@ function buildRecords(assetCount) {
 }
 
 /** Counts the work from launch until the last button is pressed. */
-async function countWork(assetCount, buttonNames) {
+async function countViewsAndRows(assetCount, buttonNames) {
   const services = await createTestServices(buildRecords(assetCount));
   const statements = await recordStatements(services.database, async () => {
     const { user } = await launchApp(services);
@@ -51,8 +51,8 @@ test.each([
 ])(
   '%s takes the same statements, rows and views for 30 and 600 assets',
   async (_, buttonNames) => {
-    const expectedWork = await countWork(30, buttonNames);
+    const expectedWork = await countViewsAndRows(30, buttonNames);
 
-    expect(await countWork(600, buttonNames)).toEqual(expectedWork);
+    expect(await countViewsAndRows(600, buttonNames)).toEqual(expectedWork);
   },
 );

@@ -1,12 +1,19 @@
 import {
   buildFlag,
-  buildImageDataUri,
+  buildSvgDataUri,
   buildList,
   buildPdfInput,
   buildPhoto,
   buildVariedAsset,
 } from '../../__tests__/pdf/pdfInputs';
 import { MAX_CENTS } from '../../src/domain/money';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_LINE_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_QUANTITY,
+} from '../../src/domain/schemas/limits';
 
 export const WIDE_TEXT_PATTERNS = {
   'wide capitals': 'W',
@@ -23,44 +30,44 @@ export function buildLongestInput(pattern, stateCode = 'DC') {
   return buildPdfInput({
     notice: {
       stateCode,
-      fieldOffice: fillText(120),
-      accountNumber: fillText(120),
+      fieldOffice: fillText(MAX_LINE_LENGTH),
+      accountNumber: fillText(MAX_LINE_LENGTH),
       assessedValueCents: MAX_CENTS,
       marketValueCents: MAX_CENTS,
       noticeDate: '2027-09-20',
       appealDeadline: '2027-09-28',
       evidenceDueDate: '2027-09-29',
       hearingDate: '2027-09-30',
-      notes: fillText(5000),
+      notes: fillText(MAX_NOTES_LENGTH),
     },
     assets: buildList(30, number =>
       buildVariedAsset(number, {
-        name: fillText(80),
-        tag: fillText(120),
-        location: fillText(120),
-        quantity: 999999,
+        name: fillText(MAX_NAME_LENGTH),
+        tag: fillText(MAX_LINE_LENGTH),
+        location: fillText(MAX_LINE_LENGTH),
+        quantity: MAX_QUANTITY,
         originalCostCents: MAX_CENTS,
-        notes: number === 1 ? fillText(5000) : '',
+        notes: number === 1 ? fillText(MAX_NOTES_LENGTH) : '',
       }),
     ),
     flags: buildList(4, number =>
       buildFlag({
         assetId: `asset-${number}`,
-        description: fillText(2000),
+        description: fillText(MAX_DESCRIPTION_LENGTH),
         userFigureCents: MAX_CENTS,
       }),
     ),
     photos: buildList(5, number =>
       buildPhoto({
         purpose: 'depreciation',
-        caption: fillText(120),
-        dataUri: buildImageDataUri(400 * number, 1200),
+        caption: fillText(MAX_LINE_LENGTH),
+        dataUri: buildSvgDataUri(400 * number, 1200),
       }),
     ),
     settings: {
-      businessName: fillText(120),
-      businessAddress: fillText(120),
-      businessPhone: fillText(120),
+      businessName: fillText(MAX_LINE_LENGTH),
+      businessAddress: fillText(MAX_LINE_LENGTH),
+      businessPhone: fillText(MAX_LINE_LENGTH),
     },
     includeNotes: true,
   });

@@ -5,17 +5,20 @@ import { mergeSettingsInMemory, updateSettings } from './settings';
 
 const STORE_TIMEOUT_MS = 15000;
 
-export async function readStoreAnswer(request) {
-  const answer = await rejectAfterTimeout(request, STORE_TIMEOUT_MS);
-  if (!ENTITLEMENTS.includes(answer?.entitlement)) {
+export async function readBillingResponse(request) {
+  const response = await rejectAfterTimeout(request, STORE_TIMEOUT_MS);
+  if (!ENTITLEMENTS.includes(response?.entitlement)) {
     throw new Error(
-      `entitlement must be one of ${ENTITLEMENTS}, received "${answer?.entitlement}"`,
+      `entitlement must be one of ${ENTITLEMENTS}, received "${response?.entitlement}"`,
     );
   }
-  return answer;
+  return response;
 }
 
-async function applyStoreAnswer(context, { entitlement, expiresAt = null }) {
+async function applyBillingResponse(
+  context,
+  { entitlement, expiresAt = null },
+) {
   const { services, store } = context;
   const { settings, entitlementRevision } = store.getState();
   const changes = {
@@ -24,7 +27,7 @@ async function applyStoreAnswer(context, { entitlement, expiresAt = null }) {
     entitlementCheckedAt: services.clock.getNow().toISOString(),
   };
   store.setState({ entitlementRevision: entitlementRevision + 1 });
-  // The answer holds even if caching it fails: the next refresh caches it again.
+  // The response holds even if caching it fails: the next refresh caches it again.
   mergeSettingsInMemory(store, changes);
   await Promise.allSettled([updateSettings(context, {})]);
   if (entitlement !== settings.entitlement) {
@@ -33,19 +36,19 @@ async function applyStoreAnswer(context, { entitlement, expiresAt = null }) {
 }
 
 /**
- * Discards the answer when a paid one, such as a purchase, was applied during
- * the request. Resolves to the entitlement of the answer.
+ * Discards the response when a paid one, such as a purchase, was applied during
+ * the request. Resolves to the entitlement of the response.
  */
 async function applyUnlessStale(context, request) {
   const initialRevision = context.store.getState().entitlementRevision;
-  const answer = await readStoreAnswer(request);
+  const response = await readBillingResponse(request);
   const { settings, entitlementRevision } = context.store.getState();
   const isStale =
     entitlementRevision !== initialRevision && isPaid(settings.entitlement);
   if (!isStale) {
-    await applyStoreAnswer(context, answer);
+    await applyBillingResponse(context, response);
   }
-  return answer.entitlement;
+  return response.entitlement;
 }
 
 export function loadProducts({ services }) {
@@ -53,13 +56,13 @@ export function loadProducts({ services }) {
 }
 
 export async function purchaseProduct(context, productId) {
-  const answer = await readStoreAnswer(
+  const response = await readBillingResponse(
     context.services.billing.purchase(productId),
   );
-  if (!isPaid(answer.entitlement)) {
+  if (!isPaid(response.entitlement)) {
     throw new Error(`purchase("${productId}") returned a free entitlement`);
   }
-  await applyStoreAnswer(context, answer);
+  await applyBillingResponse(context, response);
 }
 
 /** Resolves to the entitlement that the store reports. */

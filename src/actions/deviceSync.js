@@ -2,7 +2,10 @@ import { listNotices } from '../database/notices';
 import { listReminders } from '../database/reminders';
 import { parseLocalDateTime } from '../domain/calendarDate';
 import { toCalendarDate } from '../domain/deadline';
-import { buildNotificationText, isUpcoming } from '../domain/reminderSchedule';
+import {
+  buildNotificationText,
+  willFireAfter,
+} from '../domain/reminderSchedule';
 import { buildWidgetTimeline } from '../domain/widgetTimeline';
 import { rebuildAllReminders } from './reminderRows';
 
@@ -28,7 +31,7 @@ async function syncReminders({ database, notifications, clock }) {
   const scheduledIds = await notifications.listScheduledIds();
   const now = clock.getNow();
   const expectedNotifications = listReminders(database)
-    .filter(reminder => reminder.enabled && isUpcoming(reminder, now))
+    .filter(reminder => reminder.enabled && willFireAfter(reminder, now))
     .slice(0, MAX_SCHEDULED_NOTIFICATIONS)
     .map(toNotification);
   const expectedIds = expectedNotifications.map(({ id }) => id);

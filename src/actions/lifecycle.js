@@ -23,7 +23,7 @@ export function refreshDeviceState(context) {
 }
 
 /** "inactive" does not count toward the lock: iOS reports it during the Face ID prompt. */
-export function handleAppStateChange(context, appState) {
+export function applyAppState(context, appState) {
   context.store.setState({ isAppActive: appState === 'active' });
   if (appState === 'background') {
     recordBackgroundTime(context);

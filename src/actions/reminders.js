@@ -16,7 +16,7 @@ export async function refreshNotificationPermission({ services, store }) {
 }
 
 /** A failed request counts as denied, so the banner links to the system settings. */
-export async function requestNotificationPermission(context) {
+export async function promptForNotifications(context) {
   const { services, store } = context;
   const notificationPermission = await services.notifications
     .requestPermission()

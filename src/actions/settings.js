@@ -1,7 +1,7 @@
 import { businessProfileSchema } from '../domain/schemas/settings';
 import { DEFAULT_SETTINGS } from '../domain/settings';
 
-export async function loadSettings({ services, store }) {
+export async function readStoredSettings({ services, store }) {
   const storedSettings = await services.settingsStorage.readSettings();
   const settings = { ...DEFAULT_SETTINGS, ...storedSettings };
   store.setState({ settings, isLocked: settings.lockEnabled });

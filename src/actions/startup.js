@@ -5,11 +5,11 @@ import {
 } from '../database/migrations';
 import { listPendingFileDeletions } from '../database/pendingFileDeletions';
 import { DEFAULT_SETTINGS, getSettingsAfterDeletion } from '../domain/settings';
-import { readStoreAnswer } from './billing';
+import { readBillingResponse } from './billing';
 import { refreshDeviceState } from './lifecycle';
 import { deleteExportedPdfs } from './pdfFiles';
 import { deleteAllPhotoFiles, deletePendingFiles } from './photoFiles';
-import { loadSettings, updateSettings } from './settings';
+import { readStoredSettings, updateSettings } from './settings';
 
 /** Every step is idempotent, and the last one clears isDeletionPending. */
 async function finishDeletion(context) {
@@ -52,7 +52,7 @@ export async function startApp(context) {
   let pendingFilePaths;
   try {
     if (!store.getState().settings) {
-      await loadSettings(context);
+      await readStoredSettings(context);
     }
     if (store.getState().settings.isDeletionPending) {
       await finishDeletion(context);
@@ -85,9 +85,9 @@ export async function resetUnreadableSettings(context) {
   const { billing, settingsStorage } = context.services;
   context.store.setState({ startupStatus: 'loading' });
   // The store is asked first, because a start as free applies the lapse rules.
-  const { entitlement } = await readStoreAnswer(billing.getEntitlement()).catch(
-    () => DEFAULT_SETTINGS,
-  );
+  const { entitlement } = await readBillingResponse(
+    billing.getEntitlement(),
+  ).catch(() => DEFAULT_SETTINGS);
   try {
     await settingsStorage.writeSettings({
       ...DEFAULT_SETTINGS,

@@ -19,7 +19,7 @@ export const ROUTES = {
   inventoryCheck: 'InventoryCheck',
   photoViewer: 'PhotoViewer',
   stateReference: 'StateReference',
-  reminderList: 'ReminderList',
+  deadlineReminders: 'DeadlineReminders',
   infoPage: 'InfoPage',
   paywall: 'Paywall',
 

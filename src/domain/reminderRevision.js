@@ -1,7 +1,7 @@
 import {
   buildAnnualReminders,
   buildReminderSchedule,
-  isUpcoming,
+  willFireAfter,
 } from './reminderSchedule';
 
 /**
@@ -35,7 +35,7 @@ export function reviseReminders({
   if (!hasDeadlineChanged) {
     storedReminders
       .filter(({ kind, fireAt }) => kind === 'd1_free' && fireAt !== null)
-      .filter(reminder => !isUpcoming(reminder, now))
+      .filter(reminder => !willFireAfter(reminder, now))
       .forEach(addReminder);
   }
 

@@ -14,7 +14,7 @@ function buildReminder(kind, calendarDate) {
   return { kind, fireAt: `${calendarDate}T09:00` };
 }
 
-export function isUpcoming({ fireAt }, now) {
+export function willFireAfter({ fireAt }, now) {
   return fireAt !== null && parseLocalDateTime(fireAt) > now;
 }
 
@@ -28,7 +28,7 @@ function buildFreeReminders(appealDeadline, now) {
     .map(daysBefore =>
       buildReminder('d1_free', addDays(appealDeadline, -daysBefore)),
     )
-    .filter(reminder => isUpcoming(reminder, now))
+    .filter(reminder => willFireAfter(reminder, now))
     .slice(0, 1);
 }
 
@@ -37,7 +37,7 @@ function buildPaidReminders(appealDeadline, now) {
     .map(([kind, daysBefore]) =>
       buildReminder(kind, addDays(appealDeadline, -daysBefore)),
     )
-    .filter(reminder => isUpcoming(reminder, now));
+    .filter(reminder => willFireAfter(reminder, now));
 }
 
 function buildDeadlineReminders({ status, appealDeadline }, entitlement, now) {
@@ -54,7 +54,7 @@ export function buildAnnualReminders({ noticeDate }, entitlement, now) {
     return [];
   }
   const reminder = buildReminder('annual', addYears(noticeDate, 1));
-  return isUpcoming(reminder, now) ? [reminder] : [];
+  return willFireAfter(reminder, now) ? [reminder] : [];
 }
 
 /** Returns [{ kind, fireAt }] for a new notice. fireAt is local wall-clock time. */

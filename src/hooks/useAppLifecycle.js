@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { handleAppStateChange, refreshToday } from '../actions/lifecycle';
+import { applyAppState, refreshToday } from '../actions/lifecycle';
 import { startApp } from '../actions/startup';
 import { useActionContext, useAppStore } from './useActionContext';
 
@@ -31,8 +31,7 @@ export function useAppLifecycle() {
   }, [context]);
 
   useEffect(
-    () =>
-      appState.subscribeToChange(state => handleAppStateChange(context, state)),
+    () => appState.subscribeToChange(state => applyAppState(context, state)),
     [appState, context],
   );
 

@@ -1,5 +1,5 @@
 import { listReminders } from '../database/reminders';
-import { isUpcoming } from '../domain/reminderSchedule';
+import { willFireAfter } from '../domain/reminderSchedule';
 import { useActionContext } from './useActionContext';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -7,6 +7,6 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 export function useUpcomingReminders() {
   const now = useActionContext().services.clock.getNow();
   return useDatabaseQuery(listReminders).filter(reminder =>
-    isUpcoming(reminder, now),
+    willFireAfter(reminder, now),
   );
 }

@@ -25,7 +25,7 @@ import ReferenceScreen from '../screens/reference/ReferenceScreen';
 import BusinessProfileSheet from '../screens/settings/BusinessProfileSheet';
 import DeleteAllDataSheet from '../screens/settings/DeleteAllDataSheet';
 import InfoPageScreen from '../screens/settings/InfoPageScreen';
-import ReminderListScreen from '../screens/settings/ReminderListScreen';
+import DeadlineRemindersScreen from '../screens/settings/DeadlineRemindersScreen';
 import MainTabs from './MainTabs';
 
 export const ONBOARDING_SCREENS = {
@@ -42,7 +42,7 @@ export const PUSHED_SCREENS = {
   [ROUTES.flagList]: FlagListScreen,
   [ROUTES.inventoryCheck]: InventoryCheckScreen,
   [ROUTES.stateReference]: ReferenceScreen,
-  [ROUTES.reminderList]: ReminderListScreen,
+  [ROUTES.deadlineReminders]: DeadlineRemindersScreen,
   [ROUTES.infoPage]: InfoPageScreen,
 };
 

@@ -1,5 +1,5 @@
 import { purchaseProduct } from '../../../src/actions/billing';
-import { handleAppStateChange } from '../../../src/actions/lifecycle';
+import { applyAppState } from '../../../src/actions/lifecycle';
 import { setReminderEnabled } from '../../../src/actions/reminders';
 import {
   flushPromises,
@@ -26,12 +26,12 @@ export const DEVICE_COMMANDS = {
 
   lapsePlan({ context, services }) {
     services.billing.setMode('lapse');
-    handleAppStateChange(context, 'active');
+    applyAppState(context, 'active');
   },
 
   moveClock({ context, services }, { dayCount }) {
     services.clock.advanceTime(dayCount * CLOCK_STEP_MS);
-    handleAppStateChange(context, 'active');
+    applyAppState(context, 'active');
   },
 
   toggleReminder({ context }, { reminder }) {

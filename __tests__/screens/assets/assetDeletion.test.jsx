@@ -5,7 +5,7 @@ import { renderApp } from '../../support/renderApp';
 import { failStatements } from '../../support/testDatabase';
 import { openTab, pressButton } from '../../support/userSteps';
 
-async function renderDeleteQuestion(assetFields) {
+async function renderDeleteConfirmation(assetFields) {
   const app = await renderApp({
     ...buildFlaggedAssetRecords(assetFields),
     photos: [buildPhoto(), buildPhoto({ id: 'photo-2' })],
@@ -16,13 +16,13 @@ async function renderDeleteQuestion(assetFields) {
 }
 
 test('says how many flags and photos go with the asset', async () => {
-  await renderDeleteQuestion();
+  await renderDeleteConfirmation();
 
   expect(screen.getByText(/1 flag and 2 photos/)).toBeOnTheScreen();
 });
 
 test('keeps the asset on Cancel', async () => {
-  const { user } = await renderDeleteQuestion();
+  const { user } = await renderDeleteConfirmation();
 
   await pressButton(user, 'Cancel');
 
@@ -30,7 +30,7 @@ test('keeps the asset on Cancel', async () => {
 });
 
 test('returns to a list without the asset', async () => {
-  const { user } = await renderDeleteQuestion();
+  const { user } = await renderDeleteConfirmation();
 
   await pressButton(user, 'Delete');
 
@@ -38,7 +38,7 @@ test('returns to a list without the asset', async () => {
 });
 
 test("removes the asset's flag from the Dashboard", async () => {
-  const { user } = await renderDeleteQuestion();
+  const { user } = await renderDeleteConfirmation();
 
   await pressButton(user, 'Delete');
 
@@ -47,7 +47,7 @@ test("removes the asset's flag from the Dashboard", async () => {
 });
 
 test('marks the asset as disposed instead, keeping its flag and photos', async () => {
-  const { user } = await renderDeleteQuestion();
+  const { user } = await renderDeleteConfirmation();
 
   await pressButton(user, 'Mark as disposed instead');
 
@@ -57,13 +57,13 @@ test('marks the asset as disposed instead, keeping its flag and photos', async (
 });
 
 test('does not offer to mark a disposed asset as disposed', async () => {
-  await renderDeleteQuestion({ status: 'disposed_ghost' });
+  await renderDeleteConfirmation({ status: 'disposed_ghost' });
 
   expect(screen.queryByText('Mark as disposed instead')).not.toBeOnTheScreen();
 });
 
 test('stays on the asset when the deletion fails', async () => {
-  const { user, services } = await renderDeleteQuestion();
+  const { user, services } = await renderDeleteConfirmation();
   failStatements(services.database, /COMMIT/);
 
   await pressButton(user, 'Delete');

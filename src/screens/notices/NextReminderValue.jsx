@@ -24,7 +24,7 @@ const NextReminderValue = ({ noticeId }) => {
       value={
         nextReminder ? formatReminderTime(nextReminder, today) : 'Switched off'
       }
-      onPress={() => navigation.navigate(ROUTES.reminderList)}
+      onPress={() => navigation.navigate(ROUTES.deadlineReminders)}
     />
   );
 };

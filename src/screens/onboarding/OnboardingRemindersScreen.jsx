@@ -1,4 +1,4 @@
-import { requestNotificationPermission } from '../../actions/reminders';
+import { promptForNotifications } from '../../actions/reminders';
 import { updateSettings } from '../../actions/settings';
 import ActionButton from '../../components/ActionButton';
 import GradientScreen from '../../components/layout/GradientScreen';
@@ -19,7 +19,7 @@ const OnboardingRemindersScreen = ({ route }) => {
     );
 
   const handleAllow = async () => {
-    await requestNotificationPermission(context);
+    await promptForNotifications(context);
     await handleFinish();
   };
 

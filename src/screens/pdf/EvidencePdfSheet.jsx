@@ -12,7 +12,7 @@ import {
 import { formatCount, joinDetails } from '../../domain/text';
 import { useActionContext } from '../../hooks/useActionContext';
 import { useOpenForResult } from '../../hooks/useRouteResult';
-import EvidenceGapsBanner from './EvidenceGapsBanner';
+import MissingDataBanner from './MissingDataBanner';
 import PdfSheet from './PdfSheet';
 import { useMeasuredPhotos } from './useMeasuredPhotos';
 
@@ -86,7 +86,7 @@ const EvidencePdfSheet = ({ route }) => {
           onChange={setIncludeNotes}
         />
       </View>
-      <EvidenceGapsBanner noticeId={noticeId} photos={photos} />
+      <MissingDataBanner noticeId={noticeId} photos={photos} />
     </PdfSheet>
   );
 };

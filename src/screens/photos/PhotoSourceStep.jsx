@@ -8,7 +8,7 @@ import SheetContent from '../../components/layout/SheetContent';
 import { useActionContext } from '../../hooks/useActionContext';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 
-const PROBLEMS_BY_STATUS = {
+const ERRORS_BY_STATUS = {
   denied: {
     title: 'Camera access is off',
     message:
@@ -30,7 +30,7 @@ const PROBLEMS_BY_STATUS = {
   },
 };
 
-const LIBRARY_DENIED_PROBLEM = {
+const LIBRARY_DENIED_ERROR = {
   title: 'Photo access is off',
   message:
     "Allow photos for AppealBinder in your phone's settings, or take a new photo.",
@@ -41,7 +41,7 @@ const LIBRARY_DENIED_PROBLEM = {
 const PhotoSourceStep = ({ onPick }) => {
   const context = useActionContext();
   const { runningTaskName, runTask } = useExclusiveTask();
-  const [problem, setProblem] = useState(null);
+  const [pickError, setPickError] = useState(null);
   const isPicking = runningTaskName !== null;
 
   const handlePick = source =>
@@ -50,9 +50,9 @@ const PhotoSourceStep = ({ onPick }) => {
       if (status === 'picked') {
         onPick(draftPhoto);
       } else if (status === 'denied' && source === 'library') {
-        setProblem(LIBRARY_DENIED_PROBLEM);
+        setPickError(LIBRARY_DENIED_ERROR);
       } else {
-        setProblem(PROBLEMS_BY_STATUS[status]);
+        setPickError(ERRORS_BY_STATUS[status]);
       }
     });
 
@@ -83,11 +83,11 @@ const PhotoSourceStep = ({ onPick }) => {
           Show wear, a disposal or the empty spot where an asset stood. Photos
           stay on this phone.
         </AppText>
-        {problem && (
+        {pickError && (
           <Banner
             isAlert
             icon="camera-off-outline"
-            {...problem}
+            {...pickError}
             onAction={() => context.services.systemSettings.openSettings()}
           />
         )}

@@ -1,5 +1,5 @@
 import { syncDevice } from '../../actions/deviceSync';
-import { requestNotificationPermission } from '../../actions/reminders';
+import { promptForNotifications } from '../../actions/reminders';
 import Banner from '../../components/Banner';
 import { useActionContext, useAppStore } from '../../hooks/useActionContext';
 
@@ -22,7 +22,7 @@ const NotificationBanner = () => {
         actionLabel={canPrompt ? 'Turn on' : 'Settings'}
         onAction={() =>
           canPrompt
-            ? requestNotificationPermission(context)
+            ? promptForNotifications(context)
             : context.services.systemSettings.openSettings()
         }
       />

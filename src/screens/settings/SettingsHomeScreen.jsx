@@ -79,7 +79,7 @@ const SettingsHomeScreen = ({ navigation }) => {
                 : 'None scheduled'
             }
             value={nextReminder && `${enabledReminders.length} on`}
-            onPress={() => navigation.navigate(ROUTES.reminderList)}
+            onPress={() => navigation.navigate(ROUTES.deadlineReminders)}
           />
           <LinkRow
             icon="map-marker-outline"

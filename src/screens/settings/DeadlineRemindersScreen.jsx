@@ -15,7 +15,7 @@ import { useUpcomingReminders } from '../../hooks/useUpcomingReminders';
 import NoticeReminderGroup from './NoticeReminderGroup';
 import NotificationBanner from './NotificationBanner';
 
-const ReminderListScreen = ({ navigation }) => {
+const DeadlineRemindersScreen = ({ navigation }) => {
   const isPaid = useIsPaid();
   const today = useToday();
   const reminders = useUpcomingReminders();
@@ -79,4 +79,4 @@ const styles = StyleSheet.create({
   footer: { marginTop: 12 },
 });
 
-export default ReminderListScreen;
+export default DeadlineRemindersScreen;

@@ -7,7 +7,7 @@ import { countFlags } from '../../database/flags';
 import { formatCount } from '../../domain/text';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 
-function describeAssetGap(assetCount, fieldName) {
+function describeMissingField(assetCount, fieldName) {
   return (
     assetCount > 0 &&
     `${formatCount(assetCount, 'asset has', 'assets have')} no ${fieldName}.`
@@ -15,7 +15,7 @@ function describeAssetGap(assetCount, fieldName) {
 }
 
 /** Says what the PDF will hold and lack. Nothing here blocks the PDF. */
-const EvidenceGapsBanner = ({ noticeId, photos }) => {
+const MissingDataBanner = ({ noticeId, photos }) => {
   const { assetCount, missingCostCount } = useDatabaseQuery(
     getNoticeTotals,
     noticeId,
@@ -24,17 +24,17 @@ const EvidenceGapsBanner = ({ noticeId, photos }) => {
   const flagCount = useDatabaseQuery(countFlags, { noticeId });
   const missingFileCount = photos.filter(photo => !photo.byteCount).length;
   const title = `${formatCount(assetCount, 'asset')} and ${formatCount(flagCount, 'dispute point')}`;
-  const gaps = [
+  const warnings = [
     assetCount === 0 && 'No asset is linked to this notice.',
     flagCount === 0 && 'Nothing is flagged yet.',
-    describeAssetGap(missingCostCount, 'cost'),
-    describeAssetGap(missingYearCount, 'year acquired'),
+    describeMissingField(missingCostCount, 'cost'),
+    describeMissingField(missingYearCount, 'year acquired'),
     missingFileCount > 0 &&
       `${formatCount(missingFileCount, 'photo is', 'photos are')} not on this phone.`,
   ].filter(Boolean);
 
-  return gaps.length > 0 ? (
-    <Banner icon="alert-outline" title={title} message={gaps.join('\n')} />
+  return warnings.length > 0 ? (
+    <Banner icon="alert-outline" title={title} message={warnings.join('\n')} />
   ) : (
     <Banner
       icon="check-circle-outline"
@@ -45,4 +45,4 @@ const EvidenceGapsBanner = ({ noticeId, photos }) => {
   );
 };
 
-export default EvidenceGapsBanner;
+export default MissingDataBanner;
