@@ -24,6 +24,8 @@ function buildBundle(platform, bundlePath) {
   runCommand(process.execPath, [
     'node_modules/react-native/cli.js',
     'bundle',
+    // Metro's cache key ignores babel.config.js.
+    '--reset-cache',
     `--platform=${platform}`,
     '--dev=false',
     '--entry-file=index.js',

@@ -1,6 +1,6 @@
+import { deleteAllData } from '../../src/actions/dataReset';
 import { syncDevice } from '../../src/actions/deviceSync';
 import { exportChecklistPdf } from '../../src/actions/pdfExport';
-import { deleteAllData } from '../../src/actions/startup';
 import {
   createStartedContext,
   flushPromises,

@@ -1,4 +1,4 @@
-import { resetUnreadableSettings } from '../../src/actions/startup';
+import { resetUnreadableSettings } from '../../src/actions/dataReset';
 import {
   createStartedContext,
   flushPromises,

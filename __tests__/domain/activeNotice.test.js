@@ -1,8 +1,8 @@
 import {
   findActiveNotice,
   getDefaultNoticeId,
-  listHearingEvents,
 } from '../../src/domain/activeNotice';
+import { listHearingEvents } from '../../src/domain/hearingEvents';
 import { TODAY, buildNotice } from '../support/records';
 
 const PAST_DEADLINE = '2027-04-23';

@@ -54,7 +54,6 @@ export async function startApp(root) {
   window.preview = {
     launchApp,
     resetScenario,
-    saveSnapshot,
     seedRecords: records => seedRecords(services, records),
   };
 }

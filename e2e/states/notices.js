@@ -66,7 +66,9 @@ export const NOTICE_SEQUENCES = [
       await pressButtons(page, 'Delete notice');
       await onState('notice-delete-dialog', 'Delete the 2027 notice?');
       await pressButtons(page, 'Cancel', 'Start next year');
-      await onState('notice-form-next-year', 'Saving copies', { isLong: true });
+      await onState('notice-form-next-year', 'will be copied', {
+        isLong: true,
+      });
     },
   },
   {

@@ -1,4 +1,5 @@
 import { ENTITLEMENTS, isPaid } from '../domain/tierLimits';
+import { ignoreRejection } from '../utils/ignoreRejection';
 import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 import { syncDevice } from './deviceSync';
 import { mergeSettingsInMemory, updateSettings } from './settings';
@@ -29,7 +30,7 @@ async function applyBillingResponse(
   store.setState({ entitlementRevision: entitlementRevision + 1 });
   // The response holds even if caching it fails: the next refresh caches it again.
   mergeSettingsInMemory(store, changes);
-  await Promise.allSettled([updateSettings(context, {})]);
+  await ignoreRejection(updateSettings(context, {}));
   if (entitlement !== settings.entitlement) {
     syncDevice(context);
   }

@@ -55,14 +55,18 @@ async function syncReminders({ database, notifications, clock }) {
   }
 }
 
-function syncWidget({ services, store }) {
+export function writeWidgetTimeline({ services, store }, notices) {
   return services.widgets.writeTimeline(
     buildWidgetTimeline({
-      notices: listNotices(services.database),
+      notices,
       entitlement: store.getState().settings.entitlement,
       today: toCalendarDate(services.clock.getNow()),
     }),
   );
+}
+
+function syncWidget(context) {
+  return writeWidgetTimeline(context, listNotices(context.services.database));
 }
 
 /**

@@ -1,7 +1,6 @@
 import { getAsset, updateAssetLinks } from '../database/assets';
 import {
   deleteFlagRows,
-  insertFlag,
   insertFlags,
   listAssetsWithoutFlag,
   updateFlag,
@@ -30,12 +29,9 @@ export function createFlag(context, formValues) {
   const fields = parseFlagFormValues(formValues);
   writeRecords(context, (database, timestamp) => {
     const noticeId = linkFlagAsset(database, fields, timestamp);
-    insertFlag(database, {
-      ...fields,
-      id: createId(),
-      noticeId,
-      createdAt: timestamp,
-    });
+    insertFlags(database, [
+      { ...fields, id: createId(), noticeId, createdAt: timestamp },
+    ]);
   });
 }
 

@@ -1,5 +1,6 @@
 import { hasLockTimeoutElapsed } from '../domain/lock';
 import { isContentHidden } from '../store';
+import { ignoreRejection } from '../utils/ignoreRejection';
 import { updateSettings } from './settings';
 
 /** A rejection, such as a lockout, counts as a failed check. */
@@ -37,7 +38,7 @@ export async function unlockApp(context) {
     .catch(() => true);
   if (isDeviceSecure === false) {
     // Without a passcode no check can succeed, so the records would be unreachable.
-    await Promise.allSettled([updateSettings(context, { lockEnabled: false })]);
+    await ignoreRejection(updateSettings(context, { lockEnabled: false }));
     store.setState({ wasLockTurnedOff: true });
   } else if (!(await authenticateUser(services, 'Unlock AppealBinder'))) {
     return false;

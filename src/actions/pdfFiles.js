@@ -1,3 +1,4 @@
+import { ignoreRejection } from '../utils/ignoreRejection';
 import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 
 const RENDER_TIMEOUT_MS = 45000;
@@ -13,7 +14,7 @@ async function renderTemporaryPdf({ pdfRenderer, fileSystem }, html) {
     return await rejectAfterTimeout(rendering, RENDER_TIMEOUT_MS);
   } catch (error) {
     // The converter cannot be cancelled, so it may write a file after the timeout.
-    Promise.allSettled([rendering.then(path => fileSystem.deletePath(path))]);
+    ignoreRejection(rendering.then(path => fileSystem.deletePath(path)));
     throw error;
   }
 }

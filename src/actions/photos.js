@@ -7,6 +7,7 @@ import {
 } from '../database/photos';
 import { MAX_PHOTOS_PER_ASSET } from '../domain/photos';
 import { parsePhotoFormValues } from '../domain/schemas/photo';
+import { ignoreRejection } from '../utils/ignoreRejection';
 import { writeRecords } from './context';
 import { assertFeatureAvailable } from './featureAccess';
 import { copyPhotoFile, deletePendingFiles } from './photoFiles';
@@ -35,7 +36,7 @@ export async function pickDraftPhoto({ services }, source) {
     return { status: 'copy_failed' };
   } finally {
     // The system purges these files too, so a failure needs no report.
-    await Promise.allSettled([imagePicker.deleteTemporaryFiles()]);
+    await ignoreRejection(imagePicker.deleteTemporaryFiles());
   }
 }
 

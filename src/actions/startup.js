@@ -4,8 +4,8 @@ import {
   migrateDatabase,
 } from '../database/migrations';
 import { listPendingFileDeletions } from '../database/pendingFileDeletions';
-import { DEFAULT_SETTINGS, getSettingsAfterDeletion } from '../domain/settings';
-import { readBillingResponse } from './billing';
+import { getSettingsAfterDeletion } from '../domain/settings';
+import { writeWidgetTimeline } from './deviceSync';
 import { refreshDeviceState } from './lifecycle';
 import { deleteExportedPdfs } from './pdfFiles';
 import { deleteAllPhotoFiles, deletePendingFiles } from './photoFiles';
@@ -18,6 +18,7 @@ async function finishDeletion(context) {
   await deleteAllPhotoFiles(services);
   await deleteExportedPdfs(services);
   await services.notifications.cancelAllNotifications();
+  await writeWidgetTimeline(context, []);
   await updateSettings(
     context,
     getSettingsAfterDeletion(store.getState().settings),
@@ -72,29 +73,4 @@ export async function startApp(context) {
     deletePendingFiles(services, pendingFilePaths),
     deleteExportedPdfs(services),
   ]);
-}
-
-/** Stores the intent first, so the next launch completes an interrupted deletion. */
-export async function deleteAllData(context) {
-  await updateSettings(context, { isDeletionPending: true });
-  await startApp(context);
-}
-
-/** Keeps the records. The lost lockEnabled value may have been true, so the lock is set. */
-export async function resetUnreadableSettings(context) {
-  const { billing, settingsStorage } = context.services;
-  context.store.setState({ startupStatus: 'loading' });
-  // The store is asked first, because a start as free applies the lapse rules.
-  const { entitlement } = await readBillingResponse(
-    billing.getEntitlement(),
-  ).catch(() => DEFAULT_SETTINGS);
-  try {
-    await settingsStorage.writeSettings({
-      ...DEFAULT_SETTINGS,
-      entitlement,
-      lockEnabled: true,
-    });
-  } finally {
-    await startApp(context);
-  }
 }

@@ -64,7 +64,7 @@ const ActionButton = ({
         {label}
       </AppText>
       {isPaidFeature && (
-        <View style={isCompact && styles.proBadge}>
+        <View style={styles.proBadge}>
           <ProBadge />
         </View>
       )}
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   compact: { minHeight: MIN_TARGET_SIZE, gap: 6, paddingHorizontal: 12 },
   // The hidden label keeps the button's width while it is busy.
   hidden: { opacity: 0 },
-  proBadge: { position: 'absolute', top: -8, right: 0 },
+  proBadge: { position: 'absolute', top: -6, right: 0 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -36,3 +36,6 @@ export const ROUTES = {
   businessProfileSheet: 'BusinessProfileSheet',
   deleteAllDataSheet: 'DeleteAllDataSheet',
 };
+
+/** The URL that a tap on a widget opens. */
+export const WIDGET_URL = 'appealbinder://dashboard';

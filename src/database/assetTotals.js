@@ -42,3 +42,11 @@ export function countAssetsWithoutYear(database, noticeId) {
     [noticeId],
   )[0].count;
 }
+
+export function countDisposalDates(database, assetIds) {
+  const where = buildAssetFilterClause({ assetIds });
+  return database.execute(
+    `SELECT count(disposalDate) AS count FROM Asset ${where.sql}`,
+    where.params,
+  )[0].count;
+}

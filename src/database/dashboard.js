@@ -2,6 +2,7 @@ import {
   findActiveNotice,
   listOpenNoticesByDeadline,
 } from '../domain/activeNotice';
+import { listHearingEvents } from '../domain/hearingEvents';
 import { countAssets, getNoticeTotals } from './assetTotals';
 import { countFlagsByType } from './flags';
 import { listNotices, listUnclosedNotices } from './notices';
@@ -20,9 +21,8 @@ export function getDashboard(database, today) {
     return null;
   }
   const otherNotices = notices.filter(({ id }) => id !== notice.id);
-  const noticesAwaitingHearing = otherNotices.filter(
-    ({ status, hearingDate, evidenceDueDate }) =>
-      status === 'filed' && (hearingDate >= today || evidenceDueDate >= today),
+  const noticesAwaitingHearing = otherNotices.filter(otherNotice =>
+    listHearingEvents(otherNotice).some(({ date }) => date >= today),
   );
   return {
     notice,

@@ -2,7 +2,6 @@ import {
   IN_ID_LIST,
   NO_LIMIT,
   buildWhereClause,
-  insertRow,
   updateRow,
 } from './statements';
 
@@ -25,10 +24,6 @@ function buildFlagFilterClause({ noticeId, assetIds, type }) {
     assetIds && [`assetId ${IN_ID_LIST}`, JSON.stringify(assetIds)],
     type && ['type = ?', type],
   ]);
-}
-
-export function insertFlag(database, flag) {
-  insertRow(database, FLAG_TABLE, flag);
 }
 
 /** Inserts flags in the given order, with one statement. */

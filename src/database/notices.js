@@ -44,6 +44,14 @@ export function listNotices(database) {
   return database.execute(`SELECT * FROM Notice ${NEWEST_FIRST}`);
 }
 
+/** Returns only the columns that name and order a notice, for filters and pickers. */
+export function listNoticeSummaries(database) {
+  return database.execute(
+    `SELECT id, taxYear, fieldOffice, accountNumber, status, appealDeadline, createdAt
+     FROM Notice ${NEWEST_FIRST}`,
+  );
+}
+
 export function listUnclosedNotices(database) {
   return database.execute(
     `SELECT * FROM Notice WHERE status <> 'closed' ${NEWEST_FIRST}`,

@@ -5,7 +5,7 @@ function compareNewestFirst(first, second) {
   );
 }
 
-function compareDeadlines(first, second) {
+export function compareDeadlines(first, second) {
   return Date.parse(first.appealDeadline) - Date.parse(second.appealDeadline);
 }
 
@@ -42,17 +42,4 @@ export function getInitialAssetFilters(notices, today) {
 export function getDefaultNoticeId(notices) {
   const candidates = notices.filter(notice => notice.status !== 'closed');
   return candidates.length === 1 ? candidates[0].id : null;
-}
-
-/** Returns the evidence due date and hearing date of a filed notice as [{ label, date }], earliest first. */
-export function listHearingEvents(notice) {
-  if (notice.status !== 'filed') {
-    return [];
-  }
-  return [
-    { label: 'Evidence due', date: notice.evidenceDueDate },
-    { label: 'Hearing', date: notice.hearingDate },
-  ]
-    .filter(event => event.date)
-    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
 }

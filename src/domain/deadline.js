@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { CALENDAR_DATE_FORMAT, parseCalendarDate } from './calendarDate';
-import { formatCount } from './text';
+import { formatInteger } from './money';
 
 const URGENT_DAY_COUNT = 7;
 const FULL_RING_DAY_COUNT = 30;
@@ -26,9 +26,15 @@ export function getRingFraction(daysLeft) {
   return Math.min(1, Math.max(0, daysLeft / FULL_RING_DAY_COUNT));
 }
 
+export function formatDaysLeftUnit(daysLeft) {
+  return daysLeft === 1 ? 'day left' : 'days left';
+}
+
 export function formatDaysLeft(daysLeft) {
   if (daysLeft < 0) {
     return 'Passed';
   }
-  return daysLeft === 0 ? 'Due today' : `${formatCount(daysLeft, 'day')} left`;
+  return daysLeft === 0
+    ? 'Due today'
+    : `${formatInteger(daysLeft)} ${formatDaysLeftUnit(daysLeft)}`;
 }

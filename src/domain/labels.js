@@ -44,3 +44,4 @@ export const REMINDER_KIND_LABELS = {
 };
 
 export const FIGURES_LABEL = 'user-entered figures, not a valuation';
+export const UNKNOWN_COST_LABEL = 'Not entered';

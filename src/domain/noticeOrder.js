@@ -1,3 +1,4 @@
+import { compareDeadlines } from './activeNotice';
 import { NOTICE_STATUS_LABELS } from './labels';
 
 const STATUSES = Object.keys(NOTICE_STATUS_LABELS);
@@ -8,6 +9,6 @@ export function sortNoticesForDisplay(notices) {
     (first, second) =>
       second.taxYear - first.taxYear ||
       STATUSES.indexOf(first.status) - STATUSES.indexOf(second.status) ||
-      Date.parse(first.appealDeadline) - Date.parse(second.appealDeadline),
+      compareDeadlines(first, second),
   );
 }

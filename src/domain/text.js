@@ -18,3 +18,8 @@ export function splitParagraphs(text) {
 export function formatQuantity(quantity) {
   return quantity > 1 ? `Qty ${formatInteger(quantity)}` : null;
 }
+
+/** Formats (3, 'cost') as "3 assets have no cost". */
+export function formatAssetsWithout(assetCount, fieldName) {
+  return `${formatCount(assetCount, 'asset has', 'assets have')} no ${fieldName}`;
+}

@@ -2,6 +2,7 @@ import { listOpenNoticesByDeadline } from './activeNotice';
 import { formatMonthAndDay, formatWeekday } from './calendarDate';
 import {
   formatDaysLeft,
+  formatDaysLeftUnit,
   getDaysLeft,
   getRingFraction,
   isUrgent,
@@ -56,7 +57,7 @@ function buildCounterLabels(daysLeft) {
   }
   return {
     figureLabel: String(daysLeft),
-    unitLabel: daysLeft === 1 ? 'day left' : 'days left',
+    unitLabel: formatDaysLeftUnit(daysLeft),
     summaryLabel: `Appeal due in ${formatCount(daysLeft, 'day')}`,
   };
 }

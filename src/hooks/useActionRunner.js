@@ -16,7 +16,7 @@ export function useActionRunner() {
         tone: 'danger',
         title: "Couldn't make that change",
         message:
-          'Nothing was changed. Check that your phone has free storage, then try again.',
+          'What you saved before it is safe. Check that your phone has free storage, then try again.',
         cancelLabel: 'OK',
       });
       return false;

@@ -1,6 +1,7 @@
 import RootErrorBoundary from '../components/feedback/RootErrorBoundary';
 
 /** A boundary for each screen keeps the other screens, and their drafts, mounted. */
-export function renderScreenLayout({ children }) {
-  return <RootErrorBoundary>{children}</RootErrorBoundary>;
+export function renderScreenLayout({ children, navigation }) {
+  const onClose = navigation.canGoBack() ? () => navigation.goBack() : null;
+  return <RootErrorBoundary onClose={onClose}>{children}</RootErrorBoundary>;
 }

@@ -1,6 +1,6 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { ROUTES } from '../constants/routes';
+import { ROUTES, WIDGET_URL } from '../constants/routes';
 import {
   useActionContext,
   useAppStore,
@@ -8,8 +8,6 @@ import {
 } from '../hooks/useActionContext';
 import { useFeedback } from '../hooks/useFeedback';
 import { isContentHidden } from '../store';
-
-const WIDGET_URL = 'appealbinder://dashboard';
 
 /** Opens the destination of a tapped reminder or widget, once the app is unlocked. */
 export function useExternalLinks(navigationRef, isNavigationReady) {

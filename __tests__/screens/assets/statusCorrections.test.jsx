@@ -56,10 +56,20 @@ test('restores the previous status when "Gone" is undone', async () => {
   await pressButton(user, 'Inventory check');
   await chooseOption(user, 'Gone: Bench lathe');
 
-  await pressButton(user, 'Undo, it is not gone');
+  await pressButton(user, 'Undo this answer');
 
   expect(getAsset(services.database, 'asset-1')).toMatchObject({
     status: 'misclassified',
     verifiedAt: null,
   });
+});
+
+test('saves an asset in use although its hidden disposal date is invalid', async () => {
+  const { user, services } = await editGhostAsset();
+  fillFields({ 'Disposal date': '2027-04-25' });
+  await chooseOption(user, 'In use');
+
+  await pressButton(user, 'Save asset');
+
+  expect(getAsset(services.database, 'asset-1').status).toBe('in_use');
 });

@@ -102,18 +102,18 @@ test('lists the other open deadline with its days left', () => {
 });
 
 test('opens only the assets that are on no notice', async () => {
-  await pressButton(user, 'Link: 1 asset is on no notice');
+  await pressButton(user, 'Link: 1 asset is not linked');
 
   expect(listTexts(/ saw$/)).toEqual(['Spare saw']);
 });
 
 test('counts an asset once the user links it', async () => {
-  await pressButton(user, 'Link: 1 asset is on no notice');
+  await pressButton(user, 'Link: 1 asset is not linked');
   await pressButton(user, 'Select all');
 
   await pickOption(user, 'Link notice', /Travis Central/);
   await pressButton(user, 'Back');
 
   expect(screen.getByText('$1,230.50')).toBeOnTheScreen();
-  expect(screen.queryByText(/on no notice/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/not linked/)).not.toBeOnTheScreen();
 });

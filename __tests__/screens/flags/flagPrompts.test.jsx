@@ -25,13 +25,20 @@ describe.each([
   ['Disposed/ghost', 'Ghost asset'],
   ['Misclassified', 'Real vs. personal'],
 ])('the status %s', (statusLabel, flagLabel) => {
-  test(`offers a flag that shows as ${flagLabel} on the asset and the notice`, async () => {
+  test(`offers a flag that shows as ${flagLabel} on the asset`, async () => {
     const { user } = await renderStatusChange(statusLabel);
 
     await pressButton(user, 'Add flag');
 
     expect(screen.getByText(flagLabel)).toBeOnTheScreen();
+  });
+
+  test('shows the accepted flag on the notice', async () => {
+    const { user } = await renderStatusChange(statusLabel);
+    await pressButton(user, 'Add flag');
+
     await pressButton(user, /^Notice, 2027/);
+
     expect(screen.getByRole('button', { name: flagLabel })).toHaveTextContent(
       /Bench lathe/,
     );
@@ -75,7 +82,12 @@ test('makes no offer when the asset has that flag', async () => {
 });
 
 test('makes the offer when the asset has a flag of another type', async () => {
-  await renderStatusChange('Misclassified', buildFlaggedAssetRecords());
+  const { user } = await renderStatusChange(
+    'Misclassified',
+    buildFlaggedAssetRecords(),
+  );
+
+  await pressButton(user, 'Keep flag');
 
   expect(screen.getByText('Add flag')).toBeOnTheScreen();
 });

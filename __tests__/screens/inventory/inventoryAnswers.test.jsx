@@ -96,15 +96,21 @@ describe('"Still here"', () => {
     expect(readColumn(database, 'Asset', 'status')).toEqual(['misclassified']);
   });
 
-  test('returns a disposed asset to use, without its disposal date', async () => {
-    const { database } = await renderAnswer('Still here', {
-      assetFields: { status: 'disposed_ghost', disposalDate: '2027-03-02' },
-    });
+  test.each([
+    ['Change status', { status: 'in_use', disposalDate: null }],
+    ['Cancel', { status: 'disposed_ghost', disposalDate: '2027-03-02' }],
+  ])(
+    'asks about a disposal date, and "%s" leaves %j',
+    async (choice, expectedAsset) => {
+      const { user, database } = await renderAnswer('Still here', {
+        assetFields: { status: 'disposed_ghost', disposalDate: '2027-03-02' },
+      });
 
-    expect(readTable(database, 'Asset')).toMatchObject([
-      { status: 'in_use', disposalDate: null },
-    ]);
-  });
+      await pressButton(user, choice);
+
+      expect(readTable(database, 'Asset')).toMatchObject([expectedAsset]);
+    },
+  );
 
   test.each([
     ['Delete flag', []],

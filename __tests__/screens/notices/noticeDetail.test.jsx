@@ -67,7 +67,9 @@ test('shows the market value as typed beside the assessed value', async () => {
   await saveNotice(user, { 'Market value': '461,250.75' });
 
   expect(screen.getByText('$184,500')).toBeOnTheScreen();
-  expect(screen.getByText('Market value $461,250.75')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Market value $461,250.75 on the notice'),
+  ).toBeOnTheScreen();
 });
 
 test('shows no market value after it is erased', async () => {
@@ -126,4 +128,13 @@ describe('deleting', () => {
     expect(screen.getByText('No notice')).toBeOnTheScreen();
     expect(screen.getByText('Dispute points (0)')).toBeOnTheScreen();
   });
+});
+
+test('shows a total of unknown costs as not entered', async () => {
+  await renderDetail({
+    assets: buildAssets(2, { noticeId: 'notice-1' }),
+    flags: [],
+  });
+
+  expect(screen.getByText('Not entered')).toBeOnTheScreen();
 });

@@ -34,14 +34,21 @@ test('embeds every photo when they total exactly 20 MB', async () => {
   expect(countEmbeddedPhotos()).toBe(4);
 });
 
-test('creates the PDF after saying that a photo file is missing', async () => {
-  await services.fileSystem.deletePath('/documents/photos/photo-2.jpg');
-  await pressButton(user, 'Evidence PDF');
-  expect(screen.getByText(/1 photo is not on this phone/)).toBeOnTheScreen();
+describe('with a photo file missing', () => {
+  beforeEach(async () => {
+    await services.fileSystem.deletePath('/documents/photos/photo-2.jpg');
+    await pressButton(user, 'Evidence PDF');
+  });
 
-  await pressButton(user, 'Create PDF');
+  test('says that the photo is missing', () => {
+    expect(screen.getByText(/1 photo is not on this phone/)).toBeOnTheScreen();
+  });
 
-  expect(countEmbeddedPhotos()).toBe(3);
+  test('creates the PDF with the other photos', async () => {
+    await pressButton(user, 'Create PDF');
+
+    expect(countEmbeddedPhotos()).toBe(3);
+  });
 });
 
 test('reports an unreadable photo instead of dropping it', async () => {

@@ -8,7 +8,7 @@ import { launchApp, renderApp } from '../../support/renderApp';
 import { fillFields, openTab, pressButton } from '../../support/userSteps';
 
 const SECTION_TITLE_PATTERN =
-  /^(Appeal procedure|Typical window|Appeals-board basics|Verify locally)$|does not generally tax business personal property$/;
+  /^(Appeal procedure|Typical window|Appeals-board basics|Verify locally)$|^Generally not taxed/;
 
 function getFirstParagraph(stateCode, fieldName) {
   return splitParagraphs(getStateReference(stateCode)[fieldName])[0];
@@ -61,7 +61,7 @@ test('says first that a state does not tax this property', async () => {
   await renderReference('NY');
 
   expect(listTexts(SECTION_TITLE_PATTERN)[0]).toBe(
-    'New York does not generally tax business personal property',
+    'Generally not taxed in New York',
   );
 });
 

@@ -1,7 +1,6 @@
+import { WIDGET_URL } from '../../../src/constants/routes';
 import { toCalendarDate } from '../../../src/domain/deadline';
 import PanelSection from './PanelSection';
-
-const WIDGET_URL = 'appealbinder://dashboard';
 
 function describeWidget(timeline, now) {
   if (timeline === null) {

@@ -1,6 +1,6 @@
 import { applyDeviceState, readDeviceState } from './deviceState';
 
-const WRITE_STATEMENT_PATTERN = /^\s*(INSERT|UPDATE|DELETE|COMMIT|VACUUM)/i;
+const WRITE_STATEMENT_PATTERN = /^\s*(INSERT|UPDATE|DELETE|COMMIT)/i;
 const WRITE_METHOD_NAMES = {
   billing: ['purchase', 'setMode', 'setEntitlement'],
   biometrics: ['setResult', 'setBiometryType', 'setDeviceSecure'],

@@ -14,17 +14,27 @@ class RootErrorBoundary extends Component {
   handleRetry = () => this.setState({ hasError: false });
 
   render() {
+    const { children, onClose } = this.props;
     if (!this.state.hasError) {
-      return this.props.children;
+      return children;
     }
     return (
       <GradientScreen
         footer={
-          <ActionButton
-            variant="inverse"
-            label="Retry"
-            onPress={this.handleRetry}
-          />
+          <>
+            <ActionButton
+              variant="inverse"
+              label="Retry"
+              onPress={this.handleRetry}
+            />
+            {onClose && (
+              <ActionButton
+                variant="inversePlain"
+                label="Close"
+                onPress={onClose}
+              />
+            )}
+          </>
         }
       >
         <IllustratedMessage

@@ -39,7 +39,8 @@ const useStyles = createStylesHook(palette => ({
   container: {
     position: 'absolute',
     left: 16,
-    right: 16,
+    // Leaves the header's action, such as Add, visible.
+    right: 68,
     pointerEvents: 'none',
   },
   // As high as a header's title row, which it covers.

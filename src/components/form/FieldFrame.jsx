@@ -3,8 +3,16 @@ import AppText from '../AppText';
 import ErrorMessage from './ErrorMessage';
 
 /** The label and error of a field. form is the result of useRecordForm. */
-const FieldFrame = ({ form, name, label, isOptional = false, children }) => {
+const FieldFrame = ({
+  form,
+  name,
+  label,
+  isOptional = false,
+  showsErrorFirst = false,
+  children,
+}) => {
   const error = form.getError(name);
+  const errorMessage = error && <ErrorMessage message={error} />;
 
   return (
     <View
@@ -22,8 +30,9 @@ const FieldFrame = ({ form, name, label, isOptional = false, children }) => {
           )}
         </AppText>
       )}
+      {showsErrorFirst && errorMessage}
       {children}
-      {error && <ErrorMessage message={error} />}
+      {!showsErrorFirst && errorMessage}
     </View>
   );
 };

@@ -11,6 +11,7 @@ const FieldRow = ({ minWidths = DEFAULT_MIN_WIDTHS, children }) => {
     <View style={styles.row}>
       {Children.map(children, (child, index) => (
         <View
+          testID="field-cell"
           style={[styles.cell, { flexBasis: minWidths[index] * fontScale }]}
         >
           {child}

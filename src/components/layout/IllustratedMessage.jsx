@@ -14,11 +14,11 @@ const IllustratedMessage = ({ icon, title, message }) => {
       contentContainerStyle={styles.content}
     >
       <View style={styles.illustration}>
-        <BinderIllustration isInverse icon={icon} size={isNarrow ? 130 : 250} />
+        <BinderIllustration isInverse icon={icon} size={isNarrow ? 150 : 250} />
       </View>
       <AppText
         role="heading"
-        variant="display"
+        variant={isNarrow ? 'screenTitle' : 'display'}
         color="onPrimary"
         maxFontSizeMultiplier={1.4}
       >

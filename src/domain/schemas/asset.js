@@ -25,7 +25,9 @@ export const assetSchema = object({
   originalCost: buildMoneyRule(),
   disposalDate: buildDateRule().test({
     message: 'Choose today or an earlier date',
-    test: (date, { options }) => !date || date <= options.context.today,
+    // Under another status the field is hidden and its value is dropped.
+    test: (date, { parent: { status = 'disposed_ghost' }, options }) =>
+      !date || status !== 'disposed_ghost' || date <= options.context.today,
   }),
   location: buildTextRule(MAX_LINE_LENGTH),
   tag: buildTextRule(MAX_LINE_LENGTH),

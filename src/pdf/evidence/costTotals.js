@@ -1,7 +1,6 @@
+import { UNKNOWN_COST_LABEL } from '../../domain/labels';
 import { formatCentsWithDecimals, MAX_CENTS } from '../../domain/money';
-import { formatCount } from '../../domain/text';
-
-export const NOT_ENTERED = 'Not entered';
+import { formatAssetsWithout } from '../../domain/text';
 
 /** Returns null when no asset has a cost, because an unknown cost is not zero. */
 export function sumCostCents(assets) {
@@ -12,7 +11,9 @@ export function sumCostCents(assets) {
 }
 
 export function formatCost(cents) {
-  return Number.isInteger(cents) ? formatCentsWithDecimals(cents) : NOT_ENTERED;
+  return Number.isInteger(cents)
+    ? formatCentsWithDecimals(cents)
+    : UNKNOWN_COST_LABEL;
 }
 
 export function formatCostTotal(assets) {
@@ -30,6 +31,6 @@ export function describeUnknownCosts(assets) {
     asset => !Number.isInteger(asset.originalCostCents),
   ).length;
   return unknownCount > 0
-    ? `${formatCount(unknownCount, 'asset has', 'assets have')} no cost entered`
+    ? formatAssetsWithout(unknownCount, 'cost entered')
     : '';
 }

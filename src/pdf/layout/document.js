@@ -1,3 +1,4 @@
+import { formatAccount } from '../../domain/noticeLabels';
 import { joinDetails } from '../../domain/text';
 import { buildTextBlock } from './blocks';
 import { ENTRY_CSS } from './entryBlock';
@@ -47,7 +48,7 @@ function buildFooterOwnerBlock(notice, settings) {
   return buildTextBlock(
     joinDetails(
       settings.businessName,
-      notice.accountNumber && `Account ${notice.accountNumber}`,
+      formatAccount(notice),
       `Tax year ${notice.taxYear}`,
     ),
     'footerText',

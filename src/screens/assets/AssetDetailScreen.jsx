@@ -18,12 +18,14 @@ import FlagSection from '../flags/FlagSection';
 import PhotoGrid from '../photos/PhotoGrid';
 import AssetOverviewCard from './AssetOverviewCard';
 import { useAssetActions } from './useAssetActions';
+import { useOpenNewAssetForm } from './useOpenNewAssetForm';
 
 const AssetDetailScreen = ({ navigation, route }) => {
   const { assetId } = route.params;
   const asset = useDatabaseQuery(getAsset, assetId);
   const photos = useDatabaseQuery(listPhotos, [assetId]);
   const { openGatedRoute } = useFeatureGate();
+  const openNewAssetForm = useOpenNewAssetForm();
   const { requestDeletion } = useAssetActions([assetId], {
     onDeleted: () => navigation.goBack(),
   });
@@ -33,10 +35,7 @@ const AssetDetailScreen = ({ navigation, route }) => {
   }
 
   // A serial or tag identifies one item, so the copy starts without it.
-  const handleDuplicate = () =>
-    openGatedRoute('addAsset', ROUTES.assetForm, {
-      defaults: { ...asset, tag: null },
-    });
+  const handleDuplicate = () => openNewAssetForm({ ...asset, tag: null });
 
   const header = (
     <BarHeader

@@ -7,6 +7,7 @@ import MoneyField from '../../components/form/MoneyField';
 import SelectField from '../../components/form/SelectField';
 import TextField from '../../components/form/TextField';
 import { ROUTES } from '../../constants/routes';
+import { toOptionalInteger } from '../../domain/fieldRules';
 import { ASSET_STATUS_LABELS, CATEGORY_LABELS } from '../../domain/labels';
 import { formatLinkedNoticeName } from '../../domain/noticeLabels';
 import { useOpenForResult } from '../../hooks/useRouteResult';
@@ -110,7 +111,7 @@ const AssetFields = ({ form, assetId, notices }) => {
             nextFieldName="notes"
           />
         </FieldRow>
-        {quantity !== '' && (
+        {toOptionalInteger(quantity) > 1 && (
           <AppText variant="caption" color="textSecondary">
             Original cost is the total for all of them, not the price of one.
           </AppText>

@@ -24,13 +24,12 @@ const AssetFilterBar = ({ filters, notices, onChange }) => (
       valueText={formatLinkedNoticeName(filters.noticeId, notices)}
       onChange={noticeId => onChange({ noticeId })}
     />
-    <Chip
-      role="checkbox"
-      icon="flag-outline"
-      label="Flagged"
-      aria-checked={Boolean(filters.isFlagged)}
-      isSelected={filters.isFlagged}
-      onPress={() => onChange({ isFlagged: !filters.isFlagged })}
+    <FilterChip
+      name="Status"
+      options={ASSET_STATUS_OPTIONS}
+      value={filters.status}
+      valueText={ASSET_STATUS_LABELS[filters.status]}
+      onChange={status => onChange({ status })}
     />
     <FilterChip
       name="Category"
@@ -39,12 +38,13 @@ const AssetFilterBar = ({ filters, notices, onChange }) => (
       valueText={CATEGORY_LABELS[filters.category]}
       onChange={category => onChange({ category })}
     />
-    <FilterChip
-      name="Status"
-      options={ASSET_STATUS_OPTIONS}
-      value={filters.status}
-      valueText={ASSET_STATUS_LABELS[filters.status]}
-      onChange={status => onChange({ status })}
+    <Chip
+      role="checkbox"
+      icon="flag-outline"
+      label="Flagged"
+      aria-checked={Boolean(filters.isFlagged)}
+      isSelected={filters.isFlagged}
+      onPress={() => onChange({ isFlagged: !filters.isFlagged })}
     />
   </ScrollView>
 );

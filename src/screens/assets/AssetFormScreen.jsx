@@ -5,7 +5,7 @@ import BarHeader from '../../components/layout/BarHeader';
 import ScreenFrame from '../../components/layout/ScreenFrame';
 import ScrollContent from '../../components/layout/ScrollContent';
 import { getAsset } from '../../database/assets';
-import { listNotices } from '../../database/notices';
+import { listNoticeSummaries } from '../../database/notices';
 import { getDefaultNoticeId } from '../../domain/activeNotice';
 import {
   assetSchema,
@@ -27,7 +27,7 @@ const AssetFormScreen = ({ route }) => {
   const { showToast } = useFeedback();
   const { reviewStatusFlags, confirmFlagMove } = useFlagPrompts();
   const asset = useDatabaseQuery(getAsset, assetId);
-  const notices = useDatabaseQuery(listNotices);
+  const notices = useDatabaseQuery(listNoticeSummaries);
   const { noticeId = getDefaultNoticeId(notices) } = defaults;
 
   const handleCreate = async (values, intent) => {

@@ -3,6 +3,18 @@ import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import NoMatchesPlaceholder from '../../components/NoMatchesPlaceholder';
 import { CLEARED_FILTERS } from './useAssetFilters';
 
+const ALL_LINKED_PROPS = {
+  icon: 'check-bold',
+  title: 'All assets are linked',
+  message: "Each one counts toward its notice's totals and PDF.",
+};
+const EMPTY_NOTICE_PROPS = {
+  icon: 'archive-outline',
+  title: 'No assets on this notice',
+  message:
+    'Add one with the plus button, or link assets you have already entered.',
+};
+
 /** Explains why the filters leave no rows, although assets exist. */
 const AssetListPlaceholder = ({ filters, onFiltersChange }) => {
   const { query, noticeId, category, status, isFlagged } = filters;
@@ -17,13 +29,9 @@ const AssetListPlaceholder = ({ filters, onFiltersChange }) => {
       />
     );
   }
-  if (noticeId === null && !hasAttributeFilter) {
+  if (noticeId !== undefined && !hasAttributeFilter) {
     return (
-      <EmptyPlaceholder
-        icon="check-bold"
-        title="All assets are linked"
-        message="Each one counts toward its notice's totals and PDF."
-      >
+      <EmptyPlaceholder {...(noticeId ? EMPTY_NOTICE_PROPS : ALL_LINKED_PROPS)}>
         <ActionButton
           variant="tinted"
           label="Show all assets"

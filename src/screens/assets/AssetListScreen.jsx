@@ -9,11 +9,10 @@ import { PAGE_MARGIN } from '../../constants/layout';
 import { ROUTES } from '../../constants/routes';
 import { listAssets } from '../../database/assets';
 import { getAssetTotals } from '../../database/assetTotals';
-import { listNotices } from '../../database/notices';
+import { listNoticeSummaries } from '../../database/notices';
 import { countTaxYears } from '../../domain/activeNotice';
 import { formatLinkedNoticeName } from '../../domain/noticeLabels';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useFeatureGate } from '../../hooks/useFeatureGate';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import AssetFilterBar from './AssetFilterBar';
 import AssetListHeader from './AssetListHeader';
@@ -23,10 +22,11 @@ import AssetListToolbar from './AssetListToolbar';
 import AssetSelectionBar from './AssetSelectionBar';
 import { CLEARED_SEARCH, useAssetFilters } from './useAssetFilters';
 import { useAssetSelection } from './useAssetSelection';
+import { useOpenNewAssetForm } from './useOpenNewAssetForm';
 
 /** The Assets tab, and the screen that other screens open with params.filters. */
 const AssetListScreen = ({ navigation, route }) => {
-  const notices = useDatabaseQuery(listNotices);
+  const notices = useDatabaseQuery(listNoticeSummaries);
   const { filters, updateFilters } = useAssetFilters(
     notices,
     route.params?.filters,
@@ -34,7 +34,7 @@ const AssetListScreen = ({ navigation, route }) => {
   const [sortKey, setSortKey] = useState('name');
   const selection = useAssetSelection(route.params?.startsSelecting);
   const listRef = useRef(null);
-  const { openGatedRoute } = useFeatureGate();
+  const openNewAssetForm = useOpenNewAssetForm();
   const totals = useDatabaseQuery(getAssetTotals);
   const { rows, loadMoreRows } = usePagedQuery(listAssets, {
     ...filters,
@@ -55,9 +55,7 @@ const AssetListScreen = ({ navigation, route }) => {
   const handleAdd = () => {
     // The list must show the new asset when the form closes.
     updateFilters(CLEARED_SEARCH);
-    openGatedRoute('addAsset', ROUTES.assetForm, {
-      defaults: { noticeId: filters.noticeId },
-    });
+    openNewAssetForm({ noticeId: filters.noticeId });
   };
 
   const handleOpen = useCallback(

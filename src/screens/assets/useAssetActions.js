@@ -13,6 +13,7 @@ import { useActionRunner } from '../../hooks/useActionRunner';
 import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFlagPrompts } from '../flags/useFlagPrompts';
+import { useDisposalDateGuard } from './useDisposalDateGuard';
 
 function describeDeletion(database, assetIds) {
   const flagCount = countFlags(database, { assetIds });
@@ -34,21 +35,19 @@ export function useAssetActions(assetIds, { onChanged, onDeleted }) {
   const { showToast } = useFeedback();
   const confirmAndDelete = useDeleteConfirmation();
   const { reviewStatusFlags, confirmFlagMove } = useFlagPrompts();
+  const confirmStatusChange = useDisposalDateGuard();
   const subject =
     assetIds.length === 1 ? 'Asset' : formatCount(assetIds.length, 'asset');
 
-  const changeStatus = async status => {
-    const message = `Marked as ${ASSET_STATUS_LABELS[status].toLowerCase()}`;
-    if (
-      await runAction(
-        () => setAssetStatuses(context, assetIds, status),
-        message,
-      )
-    ) {
-      onChanged?.();
-      await reviewStatusFlags(assetIds, status);
-    }
-  };
+  const changeStatus = status =>
+    runAction(async () => {
+      if (await confirmStatusChange(assetIds, status)) {
+        setAssetStatuses(context, assetIds, status);
+        showToast(`Marked as ${ASSET_STATUS_LABELS[status].toLowerCase()}`);
+        onChanged?.();
+        await reviewStatusFlags(assetIds, status);
+      }
+    });
 
   const changeNotice = noticeId =>
     runAction(async () => {

@@ -2,7 +2,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import AppText, { MAX_FONT_SCALE } from '../../components/AppText';
 import Icon from '../../components/Icon';
-import { getRingFraction } from '../../domain/deadline';
+import { formatDaysLeftUnit, getRingFraction } from '../../domain/deadline';
 import { usePalette } from '../../hooks/useTheme';
 
 const RADIUS = 45.5;
@@ -63,7 +63,7 @@ const CountdownRing = ({ countdown: { label, icon, tone, daysLeft } }) => {
             {daysLeft}
           </AppText>
           <AppText variant="badge" color="textSecondary" style={styles.unit}>
-            {daysLeft === 1 ? 'day left' : 'days left'}
+            {formatDaysLeftUnit(daysLeft)}
           </AppText>
         </>
       ) : (

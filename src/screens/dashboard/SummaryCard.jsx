@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import ActionButton from '../../components/ActionButton';
 import Card from '../../components/Card';
 import { ROUTES } from '../../constants/routes';
-import { useFeatureGate } from '../../hooks/useFeatureGate';
+import { useOpenNewAssetForm } from '../assets/useOpenNewAssetForm';
 import FigurePair from '../notices/FigurePair';
 import StatusChart from './StatusChart';
 
 const SummaryCard = ({ notice, totals }) => {
   const navigation = useNavigation();
-  const { openGatedRoute } = useFeatureGate();
+  const openNewAssetForm = useOpenNewAssetForm();
   const noticeId = notice.id;
 
   return (
@@ -29,11 +29,7 @@ const SummaryCard = ({ notice, totals }) => {
           variant="tinted"
           icon="plus"
           label="Add an asset to this notice"
-          onPress={() =>
-            openGatedRoute('addAsset', ROUTES.assetForm, {
-              defaults: { noticeId },
-            })
-          }
+          onPress={() => openNewAssetForm({ noticeId })}
         />
       )}
     </Card>

@@ -12,8 +12,8 @@ const UnlinkedAssetsBanner = ({ assetCount }) => {
   return (
     <Banner
       icon="link-off"
-      title={`${formatCount(assetCount, 'asset is', 'assets are')} on no notice`}
-      message="Totals and PDFs count only linked assets."
+      title={`${formatCount(assetCount, 'asset is', 'assets are')} not linked`}
+      message="Totals and PDFs count only assets linked to a notice."
       actionLabel="Link"
       onAction={() =>
         navigation.navigate(ROUTES.assetList, {

@@ -6,7 +6,7 @@ import { DISPUTE_GUIDANCE } from '../../domain/disputeGuidance';
 import { FLAG_TYPE_LABELS } from '../../domain/labels';
 
 const FlagTypeField = ({ form }) => (
-  <FieldFrame form={form} name="type">
+  <FieldFrame form={form} name="type" showsErrorFirst>
     <View role="radiogroup" aria-label="Dispute type" style={styles.options}>
       {Object.entries(FLAG_TYPE_LABELS).map(([type, label]) => (
         <ChoiceRow

@@ -51,7 +51,7 @@ export function useFlagPrompts() {
   /** Offers to make the flags match status. It never rejects, because the assets are already saved. */
   const reviewStatusFlags = (assetIds, status) =>
     runAction(async () => {
-      if (status === 'in_use') {
+      if (status !== 'disposed_ghost') {
         await offerGhostFlagDeletion(assetIds);
       }
       await offerStatusFlag(assetIds, status);
@@ -66,5 +66,5 @@ export function useFlagPrompts() {
     return (await showDialog(buildFlagMoveDialog(flagCount))) === 'move';
   };
 
-  return { reviewStatusFlags, offerGhostFlagDeletion, confirmFlagMove };
+  return { reviewStatusFlags, confirmFlagMove };
 }

@@ -67,7 +67,7 @@ const DisposalSheet = ({ route }) => {
         isCompact
         variant="plain"
         icon="undo"
-        label="Undo, it is not gone"
+        label="Undo this answer"
         onPress={() => form.closeForm('undo')}
       />
     </FormSheet>

@@ -1,7 +1,6 @@
 import ActionButton from '../../components/ActionButton';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
-import { ROUTES } from '../../constants/routes';
-import { useFeatureGate } from '../../hooks/useFeatureGate';
+import { useOpenNewAssetForm } from '../assets/useOpenNewAssetForm';
 import InventorySummary from './InventorySummary';
 
 /** Explains why the inventory list has no rows. */
@@ -10,7 +9,7 @@ const InventoryPlaceholder = ({
   filters: { noticeId, isVerified },
   onShowRemaining,
 }) => {
-  const { openGatedRoute } = useFeatureGate();
+  const openNewAssetForm = useOpenNewAssetForm();
 
   if (progress.assetCount === 0) {
     return (
@@ -22,11 +21,7 @@ const InventoryPlaceholder = ({
         <ActionButton
           icon="plus"
           label="Add asset"
-          onPress={() =>
-            openGatedRoute('addAsset', ROUTES.assetForm, {
-              defaults: { noticeId },
-            })
-          }
+          onPress={() => openNewAssetForm({ noticeId })}
         />
       </EmptyPlaceholder>
     );

@@ -7,18 +7,22 @@ import { ROUTES } from '../../constants/routes';
 import { useActionContext } from '../../hooks/useActionContext';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useOpenForResult } from '../../hooks/useRouteResult';
+import { useDisposalDateGuard } from '../assets/useDisposalDateGuard';
 import { useFlagPrompts } from '../flags/useFlagPrompts';
 
 export function useInventoryAnswers(asset) {
   const context = useActionContext();
   const openForResult = useOpenForResult();
   const runAction = useActionRunner();
-  const { offerGhostFlagDeletion } = useFlagPrompts();
+  const confirmStatusChange = useDisposalDateGuard();
+  const { reviewStatusFlags } = useFlagPrompts();
 
   const handlePresent = () =>
     runAction(async () => {
-      markAssetPresent(context, asset.id);
-      await offerGhostFlagDeletion([asset.id]);
+      if (await confirmStatusChange([asset.id], 'in_use')) {
+        markAssetPresent(context, asset.id);
+        await reviewStatusFlags([asset.id], 'in_use');
+      }
     });
 
   const handleDisposed = () =>

@@ -10,8 +10,13 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
 
 function describeDeletion(flagCount, assetCount) {
-  return flagCount + assetCount > 0
-    ? `This deletes ${formatCount(flagCount, 'flag')} and unlinks ${formatCount(assetCount, 'asset')}. Assets stay in your list.`
+  const effects = [
+    flagCount > 0 && `deletes ${formatCount(flagCount, 'flag')}`,
+    assetCount > 0 &&
+      `unlinks ${formatCount(assetCount, 'asset')}. Assets stay in your list`,
+  ].filter(Boolean);
+  return effects.length > 0
+    ? `This ${effects.join(' and ')}.`
     : 'It has no flags or linked assets.';
 }
 

@@ -1,35 +1,39 @@
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import { FIGURES_LABEL } from '../../domain/labels';
+import { FIGURES_LABEL, UNKNOWN_COST_LABEL } from '../../domain/labels';
 import { formatCents } from '../../domain/money';
-import { formatCount } from '../../domain/text';
+import { formatAssetsWithout } from '../../domain/text';
 import { createStylesHook } from '../../hooks/useTheme';
 
 /** The two figures side by side. Nothing may compare them: the app does not judge an assessment. */
 const FigurePair = ({ notice, totals }) => {
   const styles = useStyles();
+  const hasCost = totals.missingCostCount < totals.assetCount;
   const figures = [
-    { label: 'Assessed value', cents: notice.assessedValueCents },
-    { label: 'Your cost total', cents: totals.costCents },
+    { label: 'Assessed value', amount: formatCents(notice.assessedValueCents) },
+    {
+      label: 'Your cost total',
+      amount: hasCost ? formatCents(totals.costCents) : UNKNOWN_COST_LABEL,
+    },
   ];
 
   return (
     <View style={styles.container}>
       <View style={styles.figures}>
-        {figures.map(({ label, cents }) => (
+        {figures.map(({ label, amount }) => (
           <View key={label} accessible style={styles.figure}>
             <AppText variant="overline" color="textSecondary">
               {label}
             </AppText>
             <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-              {formatCents(cents)}
+              {amount}
             </AppText>
           </View>
         ))}
       </View>
       {notice.marketValueCents !== null && (
         <AppText variant="captionStrong">
-          Market value {formatCents(notice.marketValueCents)}
+          Market value {formatCents(notice.marketValueCents)} on the notice
         </AppText>
       )}
       <AppText variant="caption" color="textSecondary">
@@ -37,8 +41,7 @@ const FigurePair = ({ notice, totals }) => {
       </AppText>
       {totals.missingCostCount > 0 && (
         <AppText variant="caption" color="textSecondary">
-          {formatCount(totals.missingCostCount, 'asset has', 'assets have')} no
-          cost entered
+          {formatAssetsWithout(totals.missingCostCount, 'cost entered')}
         </AppText>
       )}
     </View>

@@ -10,12 +10,12 @@ import { listAssets } from '../../database/assets';
 import { formatInteger } from '../../domain/money';
 import { formatCount } from '../../domain/text';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useFeatureGate } from '../../hooks/useFeatureGate';
 import AssetSummary from '../assets/AssetSummary';
+import { useOpenNewAssetForm } from '../assets/useOpenNewAssetForm';
 
 const LinkedAssetSection = ({ noticeId, assetCount }) => {
   const navigation = useNavigation();
-  const { openGatedRoute } = useFeatureGate();
+  const openNewAssetForm = useOpenNewAssetForm();
   const assets = useDatabaseQuery(listAssets, {
     noticeId,
     limit: PREVIEW_ROW_COUNT,
@@ -48,11 +48,7 @@ const LinkedAssetSection = ({ noticeId, assetCount }) => {
         <LinkRow
           icon="plus"
           title="Add asset"
-          onPress={() =>
-            openGatedRoute('addAsset', ROUTES.assetForm, {
-              defaults: { noticeId },
-            })
-          }
+          onPress={() => openNewAssetForm({ noticeId })}
         />
       </RowGroup>
     </>

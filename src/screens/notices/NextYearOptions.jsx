@@ -3,7 +3,7 @@ import RowGroup from '../../components/RowGroup';
 import SwitchRow from '../../components/SwitchRow';
 import { getNoticeTotals } from '../../database/assetTotals';
 import { countFlags } from '../../database/flags';
-import { listNotices } from '../../database/notices';
+import { listNoticeSummaries } from '../../database/notices';
 import { formatCount } from '../../domain/text';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 
@@ -16,7 +16,7 @@ const NextYearOptions = ({ form, sourceNotice }) => {
   const { includeDisposed, includeFlags } = form.values;
   const disposedCount = countByStatus.disposed_ghost ?? 0;
   const copyCount = includeDisposed ? assetCount : assetCount - disposedCount;
-  const hasNextYear = useDatabaseQuery(listNotices).some(
+  const hasNextYear = useDatabaseQuery(listNoticeSummaries).some(
     ({ taxYear, fieldOffice, accountNumber }) =>
       taxYear === sourceNotice.taxYear + 1 &&
       fieldOffice === sourceNotice.fieldOffice &&
@@ -35,7 +35,7 @@ const NextYearOptions = ({ form, sourceNotice }) => {
       )}
       <RowContent
         icon="content-copy"
-        title={`Saving copies ${formatCount(copyCount, 'asset')}`}
+        title={`${formatCount(copyCount, 'asset')} will be copied`}
         subtitle={`Your ${sourceNotice.taxYear} notice stays exactly as it is.`}
       />
       {disposedCount > 0 && (
@@ -43,7 +43,7 @@ const NextYearOptions = ({ form, sourceNotice }) => {
           icon="ghost-outline"
           tone="accent"
           title="Copy disposed/ghost assets"
-          subtitle={`${formatCount(disposedCount, 'asset')} you marked as gone`}
+          subtitle={`${formatCount(disposedCount, 'asset')} with that status`}
           isOn={includeDisposed}
           onChange={isOn => form.setValue('includeDisposed', isOn)}
         />

@@ -17,7 +17,7 @@ const NoticeFields = ({ form }) => {
   return (
     <>
       <Card>
-        <FieldRow minWidths={[64, 172]}>
+        <FieldRow minWidths={[112, 172]}>
           <TextField
             form={form}
             name="taxYear"

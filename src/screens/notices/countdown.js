@@ -1,6 +1,6 @@
-import { listHearingEvents } from '../../domain/activeNotice';
 import { formatShortDate } from '../../domain/calendarDate';
 import { formatDaysLeft, getDaysLeft, isUrgent } from '../../domain/deadline';
+import { listHearingEvents } from '../../domain/hearingEvents';
 import { NOTICE_STATUS_LABELS } from '../../domain/labels';
 
 /** Returns { label, icon, tone, daysLeft }. Only an open notice has daysLeft. */

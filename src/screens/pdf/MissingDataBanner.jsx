@@ -4,14 +4,11 @@ import {
   getNoticeTotals,
 } from '../../database/assetTotals';
 import { countFlags } from '../../database/flags';
-import { formatCount } from '../../domain/text';
+import { formatAssetsWithout, formatCount } from '../../domain/text';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 
 function describeMissingField(assetCount, fieldName) {
-  return (
-    assetCount > 0 &&
-    `${formatCount(assetCount, 'asset has', 'assets have')} no ${fieldName}.`
-  );
+  return assetCount > 0 && `${formatAssetsWithout(assetCount, fieldName)}.`;
 }
 
 /** Says what the PDF will hold and lack. Nothing here blocks the PDF. */

@@ -69,7 +69,7 @@ const PhotoChoiceSheet = ({ route }) => {
     <BottomSheet
       isFullHeight
       title="Choose photos"
-      subtitle={`${formatMegabytes(byteCount)} chosen, of at most ${formatMegabytes(MAX_PDF_PHOTO_BYTES)}`}
+      subtitle={`${formatMegabytes(byteCount)} chosen · ${formatMegabytes(MAX_PDF_PHOTO_BYTES)} limit`}
       footer={footer}
     >
       <ListContent data={photos} renderItem={renderPhoto} />

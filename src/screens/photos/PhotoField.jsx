@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { discardDraftPhotos } from '../../actions/photos';
 import FieldFrame from '../../components/form/FieldFrame';
 import { ROUTES } from '../../constants/routes';
@@ -18,14 +18,14 @@ const PhotoField = ({ form, assetId, assetStatus }) => {
   const { requestFeature } = useFeatureGate();
   const savedPhotos = useDatabaseQuery(listPhotos, [assetId]);
   const { draftPhotos } = form.values;
-  const [receivedDrafts] = useState([]);
+  const receivedDraftsRef = useRef([]);
 
   // However the form closes, the files of its unsaved drafts are deleted.
   useEffect(
     () => () => {
-      discardDraftPhotos(context, receivedDrafts);
+      discardDraftPhotos(context, receivedDraftsRef.current);
     },
-    [context, receivedDrafts],
+    [context],
   );
 
   const handleAdd = async () => {
@@ -34,7 +34,7 @@ const PhotoField = ({ form, assetId, assetStatus }) => {
     }
     const draftPhoto = await openForResult(ROUTES.photoSheet, { assetStatus });
     if (draftPhoto) {
-      receivedDrafts.push(draftPhoto);
+      receivedDraftsRef.current.push(draftPhoto);
       form.setValue('draftPhotos', [...draftPhotos, draftPhoto]);
     }
   };

@@ -8,6 +8,7 @@ import {
   NOTICE_STATUS_LABELS,
 } from '../../domain/labels';
 import { formatAccount, formatNoticeName } from '../../domain/noticeLabels';
+import { sortNoticesForDisplay } from '../../domain/noticeOrder';
 import { joinDetails } from '../../domain/text';
 
 function buildEnumOptions(labelsByValue, appearanceByValue) {
@@ -29,7 +30,7 @@ export const ASSET_STATUS_OPTIONS = buildEnumOptions(
 
 export function buildNoticeOptions(notices) {
   return [
-    ...notices.map(notice => ({
+    ...sortNoticesForDisplay(notices).map(notice => ({
       value: notice.id,
       icon: 'file-document-outline',
       title: formatNoticeName(notice),

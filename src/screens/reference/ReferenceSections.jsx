@@ -15,7 +15,7 @@ const ReferenceSections = ({ reference }) => {
       {!isTaxed && (
         <Banner
           icon="information-outline"
-          title={`${reference.name} does not generally tax business personal property`}
+          title={`Generally not taxed in ${reference.name}`}
           message={reference.taxabilityNote}
         />
       )}

@@ -1,4 +1,4 @@
-import { deleteAllData } from '../../actions/startup';
+import { deleteAllData } from '../../actions/dataReset';
 import Banner from '../../components/Banner';
 import FormSheet from '../../components/form/FormSheet';
 import TextField from '../../components/form/TextField';

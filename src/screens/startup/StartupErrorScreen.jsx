@@ -1,8 +1,8 @@
 import {
   deleteAllData,
   resetUnreadableSettings,
-  startApp,
-} from '../../actions/startup';
+} from '../../actions/dataReset';
+import { startApp } from '../../actions/startup';
 import ActionButton from '../../components/ActionButton';
 import GradientScreen from '../../components/layout/GradientScreen';
 import IllustratedMessage from '../../components/layout/IllustratedMessage';
