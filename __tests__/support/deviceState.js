@@ -3,8 +3,7 @@ import { getPageTexts } from '../pdf/htmlText';
 
 // Reads what the app has sent to the stand-ins.
 
-/** The reminder times of buildNotice() on TODAY, on each tier. */
-export const FREE_REMINDER_TIMES = ['2027-05-10T09:00'];
+/** The reminder times of buildNotice() on TODAY, on a paid tier. */
 export const PAID_REMINDER_TIMES = [
   '2027-05-03T09:00',
   '2027-05-10T09:00',
