@@ -58,7 +58,7 @@ beforeEach(async () => {
 });
 
 describe('5,000 assets, 40 notices and 500 photos', () => {
-  test('mounts at most one page of rows after 640 have loaded', async () => {
+  test('mounts at most one page of rows after 32 pages have loaded', async () => {
     await showAllAssets();
     const list = screen.UNSAFE_getByType(FlatList);
 
@@ -66,7 +66,7 @@ describe('5,000 assets, 40 notices and 500 photos', () => {
       fireEvent(list, 'endReached');
     }
 
-    expect(list.props.data).toHaveLength(640);
+    expect(list.props.data).toHaveLength(32 * FIRST_PAGE_SIZE);
     expect(getMountedAssetNames().length).toBeLessThanOrEqual(FIRST_PAGE_SIZE);
   });
 

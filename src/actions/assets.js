@@ -35,13 +35,12 @@ export function createAsset(context, formValues) {
 }
 
 export function editAsset(context, assetId, formValues) {
-  const { noticeId, ...fields } = parseAssetFormValues(
+  const fields = parseAssetFormValues(
     formValues,
     context.store.getState().today,
   );
   writeRecords(context, (database, updatedAt) => {
-    updateAsset(database, assetId, fields);
-    updateAssetLinks(database, [assetId], { noticeId, updatedAt });
+    updateAsset(database, assetId, { ...fields, updatedAt });
     insertDraftPhotos(context, assetId, formValues.draftPhotos);
   });
 }

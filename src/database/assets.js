@@ -43,12 +43,23 @@ export function insertAsset(database, asset) {
   });
 }
 
+/** A flag on an asset belongs to that asset's notice. */
+function moveAssetFlags(database, assetIds, noticeId) {
+  database.execute(
+    `UPDATE DisputeFlag SET noticeId = ? WHERE assetId ${IN_ID_LIST}`,
+    [noticeId, JSON.stringify(assetIds)],
+  );
+}
+
 export function updateAsset(database, assetId, changes) {
   const searchText = buildSearchText({
     ...getAsset(database, assetId),
     ...changes,
   });
   updateRow(database, ASSET_TABLE, assetId, { ...changes, searchText });
+  if (changes.noticeId !== undefined) {
+    moveAssetFlags(database, [assetId], changes.noticeId);
+  }
 }
 
 /** Only a disposed asset keeps its disposalDate. */
@@ -62,17 +73,12 @@ export function updateAssetStatuses(database, assetIds, { status, updatedAt }) {
   );
 }
 
-/** Moves the assets' flags too: a flag on an asset belongs to that asset's notice. */
 export function updateAssetLinks(database, assetIds, { noticeId, updatedAt }) {
-  const idList = JSON.stringify(assetIds);
   database.execute(
     `UPDATE Asset SET noticeId = ?, updatedAt = ? WHERE id ${IN_ID_LIST}`,
-    [noticeId, updatedAt, idList],
+    [noticeId, updatedAt, JSON.stringify(assetIds)],
   );
-  database.execute(
-    `UPDATE DisputeFlag SET noticeId = ? WHERE assetId ${IN_ID_LIST}`,
-    [noticeId, idList],
-  );
+  moveAssetFlags(database, assetIds, noticeId);
 }
 
 /** copyIdBySourceId is a Map from each asset to copy to the id of its copy. */

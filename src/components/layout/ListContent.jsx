@@ -12,7 +12,7 @@ const ListContent = listProps => {
     <FlatList
       keyboardShouldPersistTaps="handled"
       windowSize={7}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={0.75}
       ItemSeparatorComponent={RowSeparator}
       contentContainerStyle={[styles.content, { paddingBottom }]}
       {...listProps}

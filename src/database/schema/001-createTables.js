@@ -16,6 +16,7 @@ export default [
     updatedAt TEXT NOT NULL,
     CHECK (appealDeadline >= noticeDate)
   ) STRICT`,
+  'CREATE INDEX NoticeByYear ON Notice (taxYear, createdAt)',
 
   `CREATE TABLE Asset (
     id TEXT PRIMARY KEY,
