@@ -68,12 +68,12 @@ export const ASSET_LIST_SEQUENCES = [
       await pressButtons(page, 'Cancel', 'Set status');
       await onState('asset-selection-status-sheet', page.getByRole('dialog'));
       await chooseOption(page, 'Misclassified');
-      await dismissToast(page);
-      await onState('asset-selection-flag-dialog', 'Add flags');
-      await pressButtons(page, 'Not now', 'Select', 'Select all', 'Set status');
-      await chooseOption(page, 'In use');
+      await onState('asset-selection-date-dialog', 'Change status');
+      await pressButtons(page, 'Change status');
       await dismissToast(page);
       await onState('asset-selection-ghost-dialog', 'Delete flags');
+      await pressButtons(page, 'Keep flags');
+      await onState('asset-selection-flag-dialog', 'Add flags');
     },
   },
   {
