@@ -7,7 +7,7 @@ const BENEFITS = [
   { icon: 'infinity', text: 'Unlimited assets, notices and years' },
   { icon: 'file-export-outline', text: 'Evidence and checklist PDFs' },
   { icon: 'camera-outline', text: 'Photos of wear and disposal' },
-  { icon: 'bell-ring-outline', text: 'Four deadline reminders, one yearly' },
+  { icon: 'bell-ring-outline', text: 'More reminders, plus a yearly one' },
   { icon: 'widgets-outline', text: 'Deadline countdown widgets' },
 ];
 

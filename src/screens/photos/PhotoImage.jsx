@@ -12,6 +12,7 @@ const PhotoImage = ({
   resizeMode = 'cover',
   explainsMissingFile = false,
   style,
+  placeholderStyle,
 }) => {
   const styles = useStyles();
   const { fileSystem } = useActionContext().services;
@@ -23,7 +24,7 @@ const PhotoImage = ({
         accessible
         role="img"
         aria-label="Photo file is missing"
-        style={[styles.placeholder, style]}
+        style={[styles.placeholder, style, placeholderStyle]}
       >
         <Icon name="image-off-outline" />
         {explainsMissingFile && (
@@ -58,7 +59,6 @@ const useStyles = createStylesHook(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
-    maxHeight: 240,
     backgroundColor: palette.surfaceMuted,
   },
 }));

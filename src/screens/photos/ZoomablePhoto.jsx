@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { RADII } from '../../constants/layout';
 import PhotoImage from './PhotoImage';
 
 const MAX_SCALE = 4;
@@ -107,6 +108,7 @@ const ZoomablePhoto = ({ filePath, label, onSwipe }) => {
             filePath={filePath}
             resizeMode="contain"
             explainsMissingFile
+            placeholderStyle={styles.placeholder}
             style={styles.photo}
           />
         </Animated.View>
@@ -117,6 +119,11 @@ const ZoomablePhoto = ({ filePath, label, onSwipe }) => {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
+  placeholder: {
+    maxHeight: 120,
+    marginHorizontal: 40,
+    borderRadius: RADII.card,
+  },
   photo: { flex: 1, justifyContent: 'center' },
 });
 
