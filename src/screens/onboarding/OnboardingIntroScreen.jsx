@@ -36,12 +36,20 @@ const OnboardingIntroScreen = ({ navigation }) => {
   const [pageWidth, setPageWidth] = useState(useSafeAreaFrame().width);
   const [pageIndex, setPageIndex] = useState(0);
   const pagerRef = useRef(null);
+  // The page that Continue is scrolling to. Pages passed on the way do not count.
+  const targetIndexRef = useRef(0);
   useAnnouncement(INTRO_PAGES[pageIndex].title);
+
+  const clearTarget = () => {
+    targetIndexRef.current = 0;
+  };
 
   const handleScroll = ({ nativeEvent }) => {
     const position = nativeEvent.contentOffset.x / pageWidth;
     const nearestIndex = Math.round(position);
-    if (Math.abs(position - nearestIndex) * pageWidth < 1) {
+    const isAtPage = Math.abs(position - nearestIndex) * pageWidth < 1;
+    if (isAtPage && nearestIndex >= targetIndexRef.current) {
+      clearTarget();
       setPageIndex(nearestIndex);
     }
   };
@@ -52,6 +60,7 @@ const OnboardingIntroScreen = ({ navigation }) => {
       navigation.navigate(ROUTES.onboardingState);
       return;
     }
+    targetIndexRef.current = nextIndex;
     setPageIndex(nextIndex);
     pagerRef.current.scrollTo({
       x: nextIndex * pageWidth,
@@ -93,6 +102,7 @@ const OnboardingIntroScreen = ({ navigation }) => {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={handleScroll}
+        onScrollBeginDrag={clearTarget}
         onLayout={({ nativeEvent }) => setPageWidth(nativeEvent.layout.width)}
       >
         {INTRO_PAGES.map((page, index) => (
