@@ -74,6 +74,11 @@ export const ASSET_LIST_SEQUENCES = [
       await onState('asset-selection-ghost-dialog', 'Delete flags');
       await pressButtons(page, 'Keep flags');
       await onState('asset-selection-flag-dialog', 'Add flags');
+      await pressButtons(page, 'Not now', 'Select', 'Select all', /^Link/);
+      await chooseOption(page, 'No notice');
+      await pressButtons(page, 'Move');
+      await dismissToast(page);
+      await onState('asset-list-empty-notice', 'No assets on this notice');
     },
   },
   {
